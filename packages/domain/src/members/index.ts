@@ -1,0 +1,3 @@
+export * from './api.ts';
+export * from './display-name.ts';
+export * from './member.ts';

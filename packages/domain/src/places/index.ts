@@ -1,0 +1,3 @@
+export * from './api.ts';
+export * from './geography.ts';
+export * from './tiles.ts';
