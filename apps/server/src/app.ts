@@ -1,0 +1,49 @@
+import type { Config } from './config.ts';
+import { features } from './features/index.ts';
+import { createHttpServer } from './http/server.ts';
+import { type OpenContext, openContext } from './kernel/open-context.ts';
+import { type Clock, systemClock } from './platform/clock.ts';
+
+export const routes = features.flatMap((feature) => feature.routes ?? []);
+const listeners = features.flatMap((feature) => feature.listeners ?? []);
+const jobs = features.flatMap((feature) => Object.entries(feature.jobs ?? {}));
+
+/** Opens a community's data with every feature wired in, without serving it. */
+export function openCommunity(config: Config, clock: Clock = systemClock): Promise<OpenContext> {
+  return openContext(config, clock, listeners);
+}
+
+/** Runs every job, even if one fails, and returns the names of those that did. */
+export async function runJobs(context: OpenContext): Promise<string[]> {
+  const failed: string[] = [];
+  for (const [name, job] of jobs) {
+    await job(context).catch((err) => {
+      context.log.error({ err, job: name }, 'job failed');
+      failed.push(name);
+    });
+  }
+  await context.settle();
+  return failed;
+}
+
+export interface RunningServer {
+  url: string;
+  context: OpenContext;
+  close(): Promise<void>;
+}
+
+export async function startServer(config: Config, clock?: Clock): Promise<RunningServer> {
+  const context = await openCommunity(config, clock);
+  const http = await createHttpServer(context, routes);
+  const url = await http.listen({ port: config.PORT, host: config.HOST });
+  const stoppers = features.flatMap((feature) => feature.start?.(context) ?? []);
+  return {
+    url,
+    context,
+    async close() {
+      await http.close();
+      await Promise.all(stoppers.map((stop) => stop()));
+      await context.close();
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import { invalidInput, PAGE_SIZE, type Page } from '@puzzle-swap/domain/core';
+import { type SelectQueryBuilder, type SqlBool, type StringReference, sql } from 'kysely';
+
+export function readCursor(cursor: string, pattern: RegExp): string[] {
+  const match = pattern.exec(cursor);
+  if (!match) throw invalidInput({ cursor: { code: 'invalid' } });
+  return match.slice(1);
+}
+
+/** Orders and limits a query to the page after `cursor`, plus one row to tell if there is more. */
+export function newestFirst<DB, TB extends keyof DB, O>(
+  query: SelectQueryBuilder<DB, TB, O>,
+  [timeColumn, idColumn]: [StringReference<DB, TB>, StringReference<DB, TB>],
+  cursor: string | undefined,
+): SelectQueryBuilder<DB, TB, O> {
+  const [time, id] = [sql.ref(timeColumn), sql.ref(idColumn)];
+  const page = query
+    .orderBy(time, 'desc')
+    .orderBy(id, 'desc')
+    .limit(sql.lit(PAGE_SIZE + 1));
+  if (!cursor) return page;
+  const [lastTime, lastId] = readCursor(cursor, /^(\d{1,15})\.(\w{1,40})$/);
+  return page.where(sql<SqlBool>`(${time}, ${id}) < (${Number(lastTime)}, ${lastId})`);
+}
+
+/** Cuts the rows of `newestFirst` to a page. */
+export function toPage<R>(rows: R[], positionOf: (row: R) => (string | number | null)[]): Page<R> {
+  const items = rows.slice(0, PAGE_SIZE);
+  const last = rows.length > PAGE_SIZE ? items.at(-1) : undefined;
+  return { items, nextCursor: last === undefined ? null : positionOf(last).join('.') };
+}
+
+export function mapPage<R, V>({ items, nextCursor }: Page<R>, view: (row: R) => V): Page<V> {
+  return { items: items.map(view), nextCursor };
+}

@@ -1,0 +1,33 @@
+import { setTimeout } from 'node:timers/promises';
+import { errors } from '@puzzle-swap/domain/core';
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Database } from './database.ts';
+import type { Db, Tables } from './tables/index.ts';
+
+// Serialization failure, deadlock, and a duplicate key that a second look will see.
+const CONFLICTS = new Set(['40001', '40P01', '23505']);
+const MAX_ATTEMPTS = 25;
+
+// Times and counts are bigints, and all fit in a number.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+/** Serializable, so that a use case may assume it runs alone, as it does on SQLite. */
+async function serializable<T>(db: Db, work: (transaction: Db) => Promise<T>): Promise<T> {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await db.transaction().setIsolationLevel('serializable').execute(work);
+    } catch (error) {
+      if (!(error instanceof pg.DatabaseError && CONFLICTS.has(error.code ?? ''))) throw error;
+      if (attempt === MAX_ATTEMPTS) throw Object.assign(errors.unavailable(), { cause: error });
+      await setTimeout(Math.random() * Math.min(2 ** attempt, 250));
+    }
+  }
+}
+
+export function openPostgres(url: string, onIdleError: (error: Error) => void): Database {
+  const pool = new pg.Pool({ connectionString: url });
+  pool.on('error', onIdleError);
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  return { db, transaction: (work) => serializable(db, work) };
+}

@@ -1,0 +1,41 @@
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  type DatabaseConnection,
+  Kysely,
+  SqliteDialect,
+  SqliteDriver,
+} from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Database } from './database.ts';
+import type { Tables } from './tables/index.ts';
+
+/** Takes the write lock up front: a transaction that upgrades later can fail without waiting. */
+class ImmediateDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+export function openSqlite(path: string): Database {
+  // The timeout lets a command write while the server runs.
+  const file = new Sqlite(path, { timeout: 10_000 });
+  file.pragma('journal_mode = WAL');
+  file.pragma('synchronous = FULL');
+  file.pragma('foreign_keys = ON');
+  file.pragma('secure_delete = ON');
+  file.pragma(`mmap_size = ${2 ** 32}`);
+
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 500,
+    memoMethod: (sql) => file.prepare(sql),
+  });
+  const config = {
+    database: { prepare: (sql: string) => statements.memo(sql), close: () => file.close() },
+  };
+  const dialect = new SqliteDialect(config);
+  dialect.createDriver = () => new ImmediateDriver(config);
+
+  const db = new Kysely<Tables>({ dialect });
+  return { db, transaction: (work) => db.transaction().execute(work) };
+}

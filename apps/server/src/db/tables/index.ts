@@ -1,0 +1,23 @@
+import type { Kysely, Selectable } from 'kysely';
+import type { ImportTables } from './imports.ts';
+import type { ItemTables } from './items.ts';
+import type { MemberTables } from './members.ts';
+import type { ModerationTables } from './moderation.ts';
+import type { PhotoTables } from './photos.ts';
+import type { SwapTables } from './swaps.ts';
+import type { WishTables } from './wishes.ts';
+
+export * from './common.ts';
+
+export interface Tables
+  extends MemberTables,
+    PhotoTables,
+    ItemTables,
+    SwapTables,
+    ImportTables,
+    WishTables,
+    ModerationTables {}
+
+/** The database, or a transaction on it. */
+export type Db = Kysely<Tables>;
+export type Row<T extends keyof Tables> = Selectable<Tables[T]>;

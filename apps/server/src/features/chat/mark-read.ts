@@ -1,0 +1,33 @@
+import type { Write } from '../../kernel/context.ts';
+import { markSwapNotificationsRead, memberChannel } from '../notifications/notifier.ts';
+import { getOwnSwap, partyOf } from '../swaps/queries.ts';
+import { threadChannel } from '../swaps/thread.ts';
+
+export async function markRead(
+  write: Write,
+  memberId: string,
+  swapId: string,
+  upTo: number,
+): Promise<void> {
+  const swap = await getOwnSwap(write, memberId, swapId);
+  const seq = Math.min(upTo, swap.lastSeq);
+  if (seq <= partyOf(swap, memberId).readSeq) return;
+
+  const { unreadCount } = await write.db
+    .selectFrom('messages')
+    .select((eb) => eb.fn.countAll<number>().as('unreadCount'))
+    .where('swapId', '=', swapId)
+    .where('seq', '>', seq)
+    .where('senderId', 'is distinct from', memberId)
+    .executeTakeFirstOrThrow();
+  await write.db
+    .updateTable('swapParties')
+    .set({ readSeq: seq, unreadCount })
+    .where('swapId', '=', swapId)
+    .where('userId', '=', memberId)
+    .execute();
+  if (unreadCount === 0) await markSwapNotificationsRead(write, memberId, swapId);
+
+  write.publish(threadChannel, swapId, { type: 'read', memberId, seq });
+  write.publish(memberChannel, memberId, { type: 'swap', swapId });
+}

@@ -1,0 +1,98 @@
+import { isDeepStrictEqual } from 'node:util';
+import { errors, invalidInput, validate } from '@puzzle-swap/domain/core';
+import { type ItemInput, isEditable, itemErrors, itemInputSchema } from '@puzzle-swap/domain/items';
+import type { Db, Row } from '../../db/tables/index.ts';
+import type { Write } from '../../kernel/context.ts';
+import { newId } from '../../platform/ids.ts';
+import type { User } from '../members/queries.ts';
+import { assertOwnUploads, attachedPhotoIds, setAttachments } from '../photos/attachments.ts';
+import { itemChanged, itemListed, itemWithdrawn } from './events.ts';
+import { ownerColumns } from './owner.ts';
+import { setItemStatus } from './status.ts';
+
+function getOwnItem(db: Db, ownerId: string, id: string): Promise<Row<'items'>> {
+  return db
+    .selectFrom('items')
+    .selectAll()
+    .where('id', '=', id)
+    .where('ownerId', '=', ownerId)
+    .executeTakeFirstOrThrow(() => errors.not_found());
+}
+
+function contentColumns({ photos, status: _, ...content }: ItemInput) {
+  return {
+    ...content,
+    missingNote: content.condition === 'missing_pieces' ? content.missingNote : null,
+    coverId: photos[0]?.publicId ?? null,
+  };
+}
+
+async function attachPhotos(
+  write: Write,
+  ownerId: string,
+  id: string,
+  { photos }: ItemInput,
+): Promise<void> {
+  const publicIds = photos.map((photo) => photo.publicId);
+  await assertOwnUploads(write.db, ownerId, publicIds, 'photos');
+  await setAttachments(write, id, publicIds, 'public');
+}
+
+export async function createItem(write: Write, owner: User, input: ItemInput): Promise<string> {
+  const { now } = write;
+  const id = newId('it');
+  const listed = input.status === 'swappable';
+  await attachPhotos(write, owner.id, id, input);
+  const item = await write.db
+    .insertInto('items')
+    .values({
+      id,
+      ownerId: owner.id,
+      ...contentColumns(input),
+      ...ownerColumns(owner),
+      status: input.status,
+      listedAt: listed ? now : null,
+      createdAt: now,
+      updatedAt: now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  if (listed) await write.emit(itemListed, { item });
+  return id;
+}
+
+export async function updateItem(
+  write: Write,
+  owner: User,
+  id: string,
+  changes: Partial<ItemInput>,
+) {
+  const before = await getOwnItem(write.db, owner.id, id);
+  if (before.status === 'hidden') throw itemErrors.item_hidden();
+  if (!isEditable(before.status)) throw itemErrors.item_frozen();
+  const photos = (await attachedPhotoIds(write.db, id)).map((publicId) => ({ publicId }));
+  const { value: input, fields } = validate(itemInputSchema, { ...before, photos, ...changes });
+  if (fields) throw invalidInput(fields);
+
+  const columns = contentColumns(input);
+  const item = { ...before, ...columns };
+  if (!isDeepStrictEqual([item, input.photos], [before, photos])) {
+    await attachPhotos(write, owner.id, id, input);
+    await write.db
+      .updateTable('items')
+      .set({ ...columns, updatedAt: write.now })
+      .where('id', '=', id)
+      .execute();
+    if (before.status === 'swappable' && input.status === 'swappable')
+      await write.emit(itemChanged, { item });
+  }
+  await setItemStatus(write, [id], input.status);
+}
+
+export async function deleteItem(write: Write, owner: User, id: string): Promise<void> {
+  const item = await getOwnItem(write.db, owner.id, id);
+  if (item.status === 'in_swap') throw itemErrors.item_frozen();
+  if (item.status === 'swappable') await write.emit(itemWithdrawn, { item });
+  await setAttachments(write, id, [], 'public');
+  await write.db.deleteFrom('items').where('id', '=', id).execute();
+}

@@ -1,0 +1,58 @@
+import { itemsApi } from '@puzzle-swap/domain/items';
+import { command } from '../../http/command.ts';
+import { route } from '../../http/route.ts';
+import { type Feature, on } from '../../kernel/feature.ts';
+import { memberPresenceChanged } from '../members/events.ts';
+import { boxCounts, boxPage } from './box.ts';
+import { createItem, deleteItem, updateItem } from './edit.ts';
+import { followOwner } from './owner.ts';
+import { listedByMember, tablePage } from './table.ts';
+import { itemView } from './views.ts';
+
+export const items: Feature = {
+  routes: [
+    route(itemsApi.table, {
+      access: 'member',
+      handle: (context, { member, query }) => tablePage(context, member, query),
+    }),
+
+    route(itemsApi.box, {
+      access: 'member',
+      handle: (context, { member, query }) => boxPage(context, member, query),
+    }),
+
+    route(itemsApi.boxCounts, {
+      access: 'member',
+      handle: ({ db }, { member }) => boxCounts(db, member.id),
+    }),
+
+    route(itemsApi.ofMember, {
+      access: 'member',
+      handle: (context, { member, params, query }) =>
+        listedByMember(context, member, params.id, query.cursor),
+    }),
+
+    route(itemsApi.get, {
+      access: 'member',
+      handle: (context, { member, params }) => itemView(context, member, params.id),
+    }),
+
+    command(itemsApi.create, {
+      access: 'member',
+      run: (write, { member, body }) => createItem(write, member, body),
+      reply: (context, { member }, id) => itemView(context, member, id),
+    }),
+
+    command(itemsApi.update, {
+      access: 'member',
+      run: (write, { member, params, body }) => updateItem(write, member, params.id, body),
+      reply: (context, { member, params }) => itemView(context, member, params.id),
+    }),
+
+    command(itemsApi.remove, {
+      access: 'member',
+      run: (write, { member, params }) => deleteItem(write, member, params.id),
+    }),
+  ],
+  listeners: [on(memberPresenceChanged, followOwner)],
+};

@@ -1,0 +1,70 @@
+import { errors, toTimestamp } from '@puzzle-swap/domain/core';
+import type { Item, ItemCard } from '@puzzle-swap/domain/items';
+import { distanceBand, type Point } from '@puzzle-swap/domain/places';
+import type { Row } from '../../db/tables/index.ts';
+import type { Read } from '../../kernel/context.ts';
+import { getUser, type User } from '../members/queries.ts';
+import { memberCard } from '../members/views.ts';
+import { attachedPhotoIds } from '../photos/attachments.ts';
+import { publicPhoto, signedPhoto } from '../photos/links.ts';
+import { visibleTo } from './visibility.ts';
+
+export const CARD_COLUMNS = [
+  'id',
+  'ownerId',
+  'title',
+  'category',
+  'pieceCount',
+  'condition',
+  'status',
+  'coverId',
+  'city',
+  'x',
+  'y',
+  'z',
+] as const;
+
+type CardRow = Pick<Row<'items'>, (typeof CARD_COLUMNS)[number]>;
+
+/** A hidden item's plain addresses are dead, yet its owner still sees it. */
+function itemPhoto(read: Read, item: CardRow, publicId: string) {
+  return item.status === 'hidden' ? signedPhoto(read, publicId) : publicPhoto(publicId);
+}
+
+export function itemCard(read: Read, item: CardRow, viewer: Point): ItemCard {
+  return {
+    id: item.id,
+    ownerId: item.ownerId,
+    title: item.title,
+    category: item.category,
+    pieceCount: item.pieceCount,
+    condition: item.condition,
+    status: item.status,
+    photos: item.coverId ? [itemPhoto(read, item, item.coverId)] : [],
+    city: item.city,
+    distanceBand: distanceBand(viewer, item),
+  };
+}
+
+export async function itemView(read: Read, viewer: User, id: string): Promise<Item> {
+  const item = await read.db
+    .selectFrom('items')
+    .selectAll()
+    .where('id', '=', id)
+    .where((eb) => eb.or([eb('ownerId', '=', viewer.id), visibleTo(viewer.id, 'opened')]))
+    .executeTakeFirstOrThrow(() => errors.not_found());
+  const [owner, photoIds] = await Promise.all([
+    getUser(read.db, item.ownerId),
+    attachedPhotoIds(read.db, id),
+  ]);
+  return {
+    ...itemCard(read, item, viewer),
+    photos: photoIds.map((publicId) => itemPhoto(read, item, publicId)),
+    missingNote: item.missingNote,
+    description: item.description,
+    owner: memberCard(owner),
+    listedAt: toTimestamp(item.listedAt),
+    createdAt: toTimestamp(item.createdAt),
+    updatedAt: toTimestamp(item.updatedAt),
+  };
+}

@@ -1,0 +1,20 @@
+import { type RawBuilder, type SqlBool, sql } from 'kysely';
+import type { Db } from '../../db/tables/index.ts';
+
+/** Holds when neither the viewer nor the member in `column` has blocked the other. */
+export function notBlocked(viewerId: string, column: string): RawBuilder<SqlBool> {
+  return sql`${sql.ref(column)} not in (
+    select "blockedId" from blocks where "blockerId" = ${viewerId}
+    union all select "blockerId" from blocks where "blockedId" = ${viewerId}
+  )`;
+}
+
+/** The members whom this one has blocked. */
+export async function blockedBy(db: Db, blockerId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('blocks')
+    .select('blockedId')
+    .where('blockerId', '=', blockerId)
+    .execute();
+  return rows.map((row) => row.blockedId);
+}

@@ -1,0 +1,52 @@
+import { toTimestamp } from '@puzzle-swap/domain/core';
+import {
+  DELETED_USER_NAME,
+  type Me,
+  type MemberCard,
+  type Profile,
+} from '@puzzle-swap/domain/members';
+import { distanceBand, type Point } from '@puzzle-swap/domain/places';
+import { hasCompleteProfile } from '../../http/authenticate.ts';
+import type { Read } from '../../kernel/context.ts';
+import { publicPhoto } from '../photos/links.ts';
+import { blockedBy } from './blocks.ts';
+import type { User } from './queries.ts';
+
+export function memberCard(user: User): MemberCard {
+  const gone = user.status === 'deleting';
+  return {
+    id: user.id,
+    displayName: gone ? DELETED_USER_NAME : user.displayName,
+    avatarUrl: user.avatarId && !gone ? publicPhoto(user.avatarId).thumbUrl : null,
+    city: gone ? '' : user.city,
+    status: user.status,
+    ratingSum: user.ratingSum,
+    ratingCount: user.ratingCount,
+    completedSwaps: user.completedSwaps,
+  };
+}
+
+export function profileView(user: User, viewer: Point): Profile {
+  return {
+    ...memberCard(user),
+    distanceBand: distanceBand(viewer, user),
+    createdAt: toTimestamp(user.createdAt),
+  };
+}
+
+export async function meView({ db }: Read, user: User): Promise<Me> {
+  return {
+    ...memberCard(user),
+    authId: user.id,
+    email: user.email ?? '',
+    avatar: user.avatarId ? publicPhoto(user.avatarId) : null,
+    language: user.language,
+    geohash5: user.geohash5 || null,
+    country: user.country || null,
+    profileComplete: hasCompleteProfile(user),
+    isModerator: user.isModerator === 1,
+    pushToken: null,
+    blocked: await blockedBy(db, user.id),
+    createdAt: toTimestamp(user.createdAt),
+  };
+}

@@ -1,0 +1,43 @@
+import { PHOTO_LIMITS, photoErrors } from '@puzzle-swap/domain/photos';
+import sharp from 'sharp';
+
+export type PhotoSize = 'full' | 'thumb';
+export type EncodedPhoto = Record<PhotoSize, Buffer>;
+
+const THUMB_SIDE = 420;
+
+// Only formats that cameras and phones save. SVG above all is a program, not a photo.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({
+  operation: ['Jpeg', 'Png', 'Webp', 'Heif', 'Nsgif'].map(
+    (format) => `VipsForeignLoad${format}Buffer`,
+  ),
+});
+sharp.cache(false);
+
+function refuseUnreadable(): never {
+  throw photoErrors.not_a_photo('file');
+}
+
+/** Upright, in sRGB and without metadata, where GPS would undo the member's coarse area. */
+export async function encodePhoto(original: Buffer): Promise<EncodedPhoto> {
+  if (original.length === 0) refuseUnreadable();
+  const image = sharp(original, { autoOrient: true, limitInputPixels: false, failOn: 'error' });
+  const { width, height } = await image.metadata().catch(refuseUnreadable);
+  if (width * height > PHOTO_LIMITS.pixels) throw photoErrors.photo_too_large('file');
+
+  const full = await image
+    .resize(PHOTO_LIMITS.fullSide, PHOTO_LIMITS.fullSide, {
+      fit: 'inside',
+      withoutEnlargement: true,
+    })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 82 })
+    .toBuffer()
+    .catch(refuseUnreadable);
+  const thumb = await sharp(full)
+    .resize(THUMB_SIDE, THUMB_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .webp({ quality: 70, effort: 2 })
+    .toBuffer();
+  return { full, thumb };
+}

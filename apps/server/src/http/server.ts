@@ -1,0 +1,68 @@
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import websocket from '@fastify/websocket';
+import { errors, invalidInput, validate } from '@puzzle-swap/domain/core';
+import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
+import type { z } from 'zod';
+import type { Context } from '../kernel/context.ts';
+import type { Route } from '../kernel/feature.ts';
+import { toApiError } from './errors.ts';
+import { serveOpenApi } from './openapi.ts';
+import { serveWebApp } from './web-app.ts';
+
+const MAX_JSON_BYTES = 64 * 1024;
+const MAX_FRAME_BYTES = 4 * 1024;
+
+const CONTENT_SECURITY = {
+  'img-src': ["'self'", 'data:', 'blob:'],
+  'connect-src': ["'self'", 'data:', 'blob:'],
+  'script-src': ["'self'", "'wasm-unsafe-eval'"],
+  'font-src': ["'self'"],
+  'style-src': ["'self'", "'unsafe-inline'"],
+  // A club's local network has no HTTPS to upgrade to.
+  'upgrade-insecure-requests': null,
+};
+
+function readJsonWithZod(app: FastifyInstance): void {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  // Many clients label every call as JSON, even one without a body.
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null, undefined) : parse(request, body, done)),
+  );
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
+    const { value, fields } = validate(schema, input ?? {});
+    return fields ? { error: invalidInput(fields) } : { value };
+  });
+  // Views already list their fields, and the tests hold every reply to its schema.
+  app.setSerializerCompiler(() => JSON.stringify);
+}
+
+export async function createHttpServer(
+  context: Context,
+  routes: Route[],
+): Promise<FastifyInstance> {
+  function refuse(error: unknown, _: unknown, response: FastifyReply): void {
+    const refusal = toApiError(error, context.log);
+    response.code(refusal.status).type('application/json').send(refusal.toJSON());
+  }
+
+  const app = Fastify({ bodyLimit: MAX_JSON_BYTES, frameworkErrors: refuse });
+  app.decorateRequest('member', null);
+  app.setErrorHandler(refuse);
+  app.setNotFoundHandler((request, response) => refuse(errors.not_found(), request, response));
+  readJsonWithZod(app);
+
+  await app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_SECURITY } });
+  await app.register(rateLimit, { global: false });
+  await app.register(cookie, { hook: false });
+  await app.register(multipart);
+  await app.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } });
+  await serveOpenApi(app);
+  await serveWebApp(app);
+  for (const route of routes) route.register(app, context);
+  return app;
+}
