@@ -1,0 +1,99 @@
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './Button';
+import { Text } from './Text';
+import { COLUMN_WIDTH, makeStyles, space, type Tone } from './theme';
+
+/** A screen opened from a link has nothing behind it, so it goes home instead. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function BackButton({ ground }: { ground?: Tone }) {
+  const { t } = useTranslation();
+  return (
+    <IconButton icon={ChevronLeft} label={t('common.back')} ground={ground} onPress={goBack} />
+  );
+}
+
+interface ScreenProps {
+  /** Text, or something of the screen's own. Without one there is no header. */
+  title?: ReactNode;
+  /** A tab's large title, with no way back. */
+  root?: boolean;
+  actions?: ReactNode;
+  /** Stays at the bottom, above the keyboard: the screen's main action. */
+  footer?: ReactNode;
+  /** Turn it off when the content is a list, which scrolls by itself. */
+  scroll?: boolean;
+  /** Lets a grid use a wide window. */
+  wide?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  root,
+  actions,
+  footer,
+  scroll = true,
+  wide,
+  children,
+}: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const column = [styles.column, wide && styles.wide];
+  const bottomInset = root ? 0 : insets.bottom;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, { paddingTop: insets.top, paddingBottom: footer ? 0 : bottomInset }]}
+    >
+      {title !== undefined && (
+        <View style={[column, styles.header, root && styles.rootHeader]}>
+          {!root && <BackButton />}
+          <View style={styles.fill}>
+            {typeof title === 'string' ? (
+              <Text variant={root ? 'title' : 'heading'}>{title}</Text>
+            ) : (
+              title
+            )}
+          </View>
+          {actions}
+        </View>
+      )}
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[column, styles.content]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[column, styles.fill]}>{children}</View>
+      )}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: bottomInset }]}>
+          <View style={[styles.column, styles.footerContent]}>{footer}</View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.paper },
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  wide: { maxWidth: 1200 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.sm },
+  rootHeader: { minHeight: 76, gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.xl },
+  content: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingTop: space.sm },
+  footer: { backgroundColor: colors.card, borderTopColor: colors.line, borderTopWidth: 1 },
+  footerContent: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+}));

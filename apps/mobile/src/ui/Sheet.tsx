@@ -1,0 +1,115 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, IconButton } from './Button';
+import { ErrorText } from './Field';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { makeStyles, radius, space, useIsWide } from './theme';
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Rises from the bottom on a phone, and is a dialog on a wide screen. Render it to open it. */
+export function Sheet({ title, onClose, footer, children }: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const wide = useIsWide();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, wide && styles.centred, { paddingTop: insets.top + space.xl }]}
+      >
+        <View
+          aria-hidden
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View style={[styles.sheet, wide ? styles.dialog : { paddingBottom: insets.bottom }]}>
+          <Row justify="space-between" style={styles.header}>
+            <Text variant="heading">{title}</Text>
+            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface ConfirmProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+  busy?: boolean;
+  error?: string;
+  onConfirm(): void;
+  onClose(): void;
+}
+
+export function Confirm({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  danger,
+  busy,
+  error,
+  onConfirm,
+  onClose,
+}: ConfirmProps) {
+  const { t } = useTranslation();
+  const buttons = (
+    <>
+      <Button
+        label={confirmLabel}
+        kind={danger ? 'danger' : 'primary'}
+        busy={busy}
+        onPress={onConfirm}
+      />
+      <Button label={cancelLabel ?? t('common.cancel')} kind="plain" onPress={onClose} />
+    </>
+  );
+  return (
+    <Sheet title={title} onClose={onClose} footer={buttons}>
+      <Text>{message}</Text>
+      <ErrorText>{error}</ErrorText>
+    </Sheet>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  sheet: {
+    flexShrink: 1,
+    backgroundColor: colors.paper,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  dialog: { width: 520, marginBottom: space.xl, borderRadius: radius.sheet },
+  header: { paddingLeft: space.lg, paddingRight: space.sm, paddingTop: space.md },
+  content: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
+  footer: { gap: space.sm, padding: space.lg, paddingTop: space.xs },
+}));
