@@ -1,0 +1,19 @@
+import { rmSync } from 'node:fs';
+import { readConfig } from '../apps/server/src/config.ts';
+import { CAST, PASSWORD, playStory } from './story.ts';
+
+const DATA_DIR = './data-demo';
+
+// Imported late, after the story's pictures are drawn.
+const { startServer } = await import('../apps/server/src/app.ts');
+
+// Only the address comes from the environment, so the demo can never touch a real community.
+const { PORT, HOST } = process.env;
+rmSync(DATA_DIR, { recursive: true, force: true });
+const server = await startServer(readConfig({ PORT, HOST, DATA_DIR, LOG_LEVEL: 'warn' }));
+await playStory(server.url);
+
+console.log(`\nThe demo is at ${server.url}/app/ and starts afresh each time.`);
+console.log(`Sign in with the password "${PASSWORD}" as:`);
+for (const { email, language } of Object.values(CAST)) console.log(`  ${email} (${language})`);
+for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, server.close);
