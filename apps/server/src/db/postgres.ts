@@ -8,6 +8,8 @@ import type { Db, Tables } from './tables/index.ts';
 // Serialization failure, deadlock, and a duplicate key that a second look will see.
 const CONFLICTS = new Set(['40001', '40P01', '23505']);
 const MAX_ATTEMPTS = 25;
+// Each one costs memory in every connection.
+const MAX_PREPARED = 500;
 
 // Times and counts are bigints, and all fit in a number.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -25,9 +27,34 @@ async function serializable<T>(db: Db, work: (transaction: Db) => Promise<T>): P
   }
 }
 
+const statementNames = new Map<string, string>();
+
+/** Names a read, so that each connection parses and plans it once instead of on every call. */
+function statementName(text: string): string | undefined {
+  if (
+    !statementNames.has(text) &&
+    statementNames.size < MAX_PREPARED &&
+    text.startsWith('select')
+  ) {
+    statementNames.set(text, `read_${statementNames.size}`);
+  }
+  return statementNames.get(text);
+}
+
+function prepareReads(client: pg.PoolClient): void {
+  const query = client.query.bind(client);
+  client.query = ((text: string, values?: unknown[]) =>
+    query({ name: statementName(text), text, values })) as typeof query;
+}
+
 export function openPostgres(url: string, onIdleError: (error: Error) => void): Database {
   const pool = new pg.Pool({ connectionString: url });
   pool.on('error', onIdleError);
+  pool.on('connect', (client) => {
+    // Without a listener, losing a connection that is in use would end the process.
+    client.on('error', onIdleError);
+    prepareReads(client);
+  });
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
   return { db, transaction: (work) => serializable(db, work) };
 }
