@@ -1,6 +1,7 @@
 import { errors } from '@puzzle-swap/domain/core';
 import { memberErrors } from '@puzzle-swap/domain/members';
 import type { FastifyRequest } from 'fastify';
+import { compiledOnce } from '../db/compiled-once.ts';
 import type { Db, Row } from '../db/tables/index.ts';
 import type { Context } from '../kernel/context.ts';
 import type { Access } from '../kernel/feature.ts';
@@ -20,15 +21,20 @@ export function hasCompleteProfile(user: Pick<Row<'users'>, 'displayName' | 'geo
   return user.displayName !== '' && user.geohash5 !== '';
 }
 
-/** Reads the sign-in afresh, so that sign-out, suspension and deletion bite on the next call. */
-export async function authorize(db: Db, sessionId: string, access: Access): Promise<Caller> {
-  const caller = await db
+function callerQuery(db: Db, sessionId: string) {
+  return db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .selectAll('users')
     .select('sessions.id as sessionId')
-    .where('sessions.id', '=', sessionId)
-    .executeTakeFirst();
+    .where('sessions.id', '=', sessionId);
+}
+
+const findCallers = compiledOnce(callerQuery);
+
+/** Reads the sign-in afresh, so that sign-out, suspension and deletion bite on the next call. */
+export async function authorize(db: Db, sessionId: string, access: Access): Promise<Caller> {
+  const [caller] = await findCallers(db, sessionId);
   if (!caller || caller.status === 'deleting') throw errors.unauthenticated();
   if (access === 'account') return caller;
   if (caller.status === 'suspended') throw memberErrors.suspended();
