@@ -10,7 +10,9 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { getRandomBytes } from 'expo-crypto';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useSyncExternalStore } from 'react';
 import { call } from './api';
 
 const callAny = call as <T>(
@@ -78,9 +80,22 @@ export function useApiMutation<E extends Endpoint>(
   { invalidates = [] }: { invalidates?: Endpoint[] } = {},
 ) {
   const client = useQueryClient();
+  const unanswered = useRef<{ request: string; idempotencyKey: string }>(undefined);
+
+  // Trying again after a lost reply reuses the key, so the write still happens only once.
+  async function mutationFn(input: EndpointInput<E>): Promise<Reply<E>> {
+    const request = JSON.stringify(input);
+    if (unanswered.current?.request !== request) {
+      unanswered.current = { request, idempotencyKey: getRandomBytes(16).join('.') };
+    }
+    const reply = await callAny<Reply<E>>(endpoint, input, unanswered.current);
+    unanswered.current = undefined;
+    return reply;
+  }
+
   return useMutation({
     networkMode: 'always',
-    mutationFn: (input: EndpointInput<E>) => callAny<Reply<E>>(endpoint, input),
+    mutationFn,
     // After a refusal too: it often means that the screen was out of date.
     onSettled: () => void invalidate(client, ...invalidates),
   });
@@ -88,4 +103,16 @@ export function useApiMutation<E extends Endpoint>(
 
 export function useIsOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+}
+
+/** Tabs stay mounted, so coming back to one refetches the endpoints under this path. */
+export function useRefreshOnFocus(pathPrefix: string): void {
+  const client = useQueryClient();
+  useFocusEffect(
+    useCallback(() => {
+      const predicate = ({ queryKey }: { queryKey: readonly unknown[] }) =>
+        String(queryKey[0]).startsWith(pathPrefix);
+      void client.invalidateQueries({ predicate }, { cancelRefetch: false });
+    }, [client, pathPrefix]),
+  );
 }

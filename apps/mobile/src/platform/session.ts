@@ -51,6 +51,7 @@ export async function signOut(): Promise<void> {
   // Offline, the device still forgets the sign-in.
   await callAsGuest(authApi.signOut, { body: { refreshToken } }).catch(() => undefined);
   await endSession();
+  await AsyncStorage.clear();
 }
 
 async function refresh(): Promise<string> {

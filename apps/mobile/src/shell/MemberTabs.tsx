@@ -1,7 +1,6 @@
 import { swapsApi } from '@puzzle-swap/domain/swaps';
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Heart from 'lucide-react-native/icons/heart';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Package from 'lucide-react-native/icons/package';
 import User from 'lucide-react-native/icons/user';
@@ -17,7 +16,6 @@ import { makeStyles, radius, space, useIsWide } from '@/ui/theme';
 const TABS = [
   { route: 'index', name: 'table', icon: LayoutGrid },
   { route: 'box', name: 'box', icon: Package },
-  { route: 'wishes', name: 'wishes', icon: Heart },
   { route: 'swaps', name: 'swaps', icon: ArrowLeftRight },
   { route: 'profile', name: 'profile', icon: User },
 ] as const;

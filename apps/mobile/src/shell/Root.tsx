@@ -24,19 +24,15 @@ export function Root() {
   useEffect(() => language && setLanguage(language), [language]);
 
   if (!restored || !(fontsLoaded || fontsFailed)) return null;
-  const isActive = me?.status === 'active';
   return (
     <AccountProvider key={me?.id} me={me}>
       <StatusBar style="auto" />
       <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={isActive && me.profileComplete}>
+        <Stack.Protected guard={me?.profileComplete === true}>
           <Stack.Screen name="(member)" />
         </Stack.Protected>
-        <Stack.Protected guard={isActive && !me.profileComplete}>
+        <Stack.Protected guard={me?.profileComplete === false}>
           <Stack.Screen name="setup" />
-        </Stack.Protected>
-        <Stack.Protected guard={me?.status === 'suspended'}>
-          <Stack.Screen name="suspended" />
         </Stack.Protected>
         <Stack.Protected guard={me === null}>
           <Stack.Screen name="(guest)" />

@@ -22,7 +22,8 @@ type TextName<Values> = {
 export function useSchemaForm<Values extends object, S extends z.ZodType>(
   options: Options<Values, S>,
 ) {
-  const { defaultValues, schema, toInput = (values) => values } = options;
+  const [defaultValues] = useState(options.defaultValues);
+  const { schema, toInput = (values) => values } = options;
   const [errorText, fieldErrorText] = [useErrorText(), useFieldErrorText()];
   const [refused, setRefused] = useState<{ error: unknown; values: Values }>();
 
@@ -35,10 +36,7 @@ export function useSchemaForm<Values extends object, S extends z.ZodType>(
         await options.onSubmit(value, values).catch((error) => setRefused({ error, values }));
     },
   });
-  const { values, isSubmitting, submissionAttempts, isDefaultValue } = useStore(
-    form.store,
-    (state) => state,
-  );
+  const { values, isSubmitting, submissionAttempts } = useStore(form.store, (state) => state);
 
   type Name = keyof Values & string;
   const own: FieldErrors =
@@ -52,7 +50,7 @@ export function useSchemaForm<Values extends object, S extends z.ZodType>(
     return error && fieldErrorText(error);
   }
 
-  function set<N extends Name>(name: N, value: Values[N]): void {
+  function set<N extends Name>(name: N, value: Values[N] | ((now: Values[N]) => Values[N])): void {
     form.setFieldValue(name as never, value as never);
   }
 
@@ -60,10 +58,8 @@ export function useSchemaForm<Values extends object, S extends z.ZodType>(
     values,
     set,
     errorOf,
-    reset: form.reset,
     submit: () => void (form.state.isSubmitting || form.handleSubmit()),
     isSubmitting,
-    isChanged: !isDefaultValue,
     hasFieldErrors: Object.keys(own).length > 0 || blamesAField,
     /** A failure that belongs to no field, to show beside the submit button. */
     failure: refused && !blamesAField ? errorText(refused.error) : undefined,

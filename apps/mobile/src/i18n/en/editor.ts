@@ -1,1 +1,18 @@
-export const editor = { errors: {} };
+export const editor = {
+  newTitle: 'Add an item',
+  editTitle: 'Edit item',
+  photos: 'Photos',
+  photosHint: 'Up to {{max}}. The first is the cover.',
+  photoNeeded: 'Add at least one photo.',
+  photosNotUp: 'Every photo must be uploaded. Wait, retry or remove it.',
+  title: 'Title',
+  pieceCount: 'Piece count',
+  missingNote: 'What is missing?',
+  description: 'Description',
+  optional: 'Optional.',
+  swappable: 'Available to swap',
+  swappableHint: 'Only you can see a kept item.',
+  deleteTitle: 'Delete this item?',
+  deleteText: 'Its pending requests will be closed. This cannot be undone.',
+  errors: {},
+};

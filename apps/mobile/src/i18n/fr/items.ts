@@ -1,3 +1,55 @@
 import type { items as english } from '../en/items';
 
-export const items: typeof english = { errors: {} };
+export const items: typeof english = {
+  tableTitle: 'La table',
+  tableEmpty: 'Aucun article ne correspond — élargissez les filtres ou passez au monde entier.',
+  showAll: 'Tout afficher',
+  boxTitle: 'Ma boîte',
+  boxEmpty: 'Votre boîte est vide — ajoutez votre premier article.',
+  scope: 'Distance',
+  scopes: {
+    near: 'Près de moi',
+    world: 'Monde',
+  },
+  filters: 'Filtres',
+  apply: 'Voir les résultats',
+  clear: 'Effacer les filtres',
+  minPieces: 'Pièces minimum',
+  maxPieces: 'Pièces maximum',
+  category: 'Catégorie',
+  categories: {
+    puzzle: 'Puzzle',
+    brick_set: 'Briques',
+    board_game: 'Jeu de société',
+  },
+  condition: 'État',
+  conditions: {
+    new_sealed: 'Neuf, scellé',
+    like_new: 'Comme neuf',
+    complete_used: 'Complet, déjà utilisé',
+    missing_pieces: 'Pièces manquantes',
+  },
+  groups: {
+    swappable: 'À échanger',
+    kept: 'Je garde',
+    in_swap: 'En cours d’échange',
+    swapped: 'Échangé',
+    hidden: 'Masqué',
+  },
+  pieces_one: '{{count}} pièce',
+  pieces_other: '{{count, number}} pièces',
+  far: 'loin',
+  within: '{{band}} km',
+  with: 'Avec {{name}}',
+  requests_one: '{{count}} demande',
+  requests_other: '{{count}} demandes',
+  offerItem: 'Proposer {{title}} à l’échange',
+  request: 'Demander un échange',
+  openSwap: 'Voir l’échange',
+  errors: {
+    item_frozen: 'Cet article fait partie d’un échange et ne peut pas être modifié.',
+    item_hidden: 'La modération a masqué cet article.',
+    min_above_max: 'Le minimum dépasse le maximum.',
+    missing_note_required: 'Précisez quelles pièces manquent.',
+  },
+};

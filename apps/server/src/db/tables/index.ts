@@ -1,22 +1,12 @@
 import type { Kysely, Selectable } from 'kysely';
-import type { ImportTables } from './imports.ts';
 import type { ItemTables } from './items.ts';
 import type { MemberTables } from './members.ts';
-import type { ModerationTables } from './moderation.ts';
 import type { PhotoTables } from './photos.ts';
 import type { SwapTables } from './swaps.ts';
-import type { WishTables } from './wishes.ts';
 
 export * from './common.ts';
 
-export interface Tables
-  extends MemberTables,
-    PhotoTables,
-    ItemTables,
-    SwapTables,
-    ImportTables,
-    WishTables,
-    ModerationTables {}
+export interface Tables extends MemberTables, PhotoTables, ItemTables, SwapTables {}
 
 /** The database, or a transaction on it. */
 export type Db = Kysely<Tables>;

@@ -1,0 +1,134 @@
+import { isApiError } from '@puzzle-swap/domain/core';
+import { type Item, isEditable, itemsApi } from '@puzzle-swap/domain/items';
+import { swapsApi } from '@puzzle-swap/domain/swaps';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { MemberRow } from '@/features/members/MemberRow';
+import { PhotoViewer } from '@/features/photos/PhotoViewer';
+import { RequestSheet } from '@/features/swaps/RequestSheet';
+import { useMe } from '@/platform/account';
+import { useApiQuery, useIsOnline } from '@/platform/queries';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Column, Row } from '@/ui/Layout';
+import { Picture } from '@/ui/Picture';
+import { BackButton, Screen } from '@/ui/Screen';
+import { Unloaded } from '@/ui/States';
+import { Tag } from '@/ui/Tag';
+import { Tappable } from '@/ui/Tappable';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
+import { kindOf, whereIs } from './labels';
+
+function Gallery({ item }: { item: Item }) {
+  const { t } = useTranslation();
+  const [index, setIndex] = useState(0);
+  const [enlarged, setEnlarged] = useState(false);
+  const photo = item.photos[index] ?? item.photos[0];
+  return (
+    <View>
+      <Tappable aria-label={t('photos.enlarge')} onPress={() => setEnlarged(true)}>
+        <Picture full photo={photo} style={styles.hero} />
+      </Tappable>
+      {item.photos.length > 1 && (
+        <Row wrap style={styles.thumbs}>
+          {item.photos.map((thumb, position) => (
+            <Tappable
+              key={thumb.publicId}
+              aria-label={t('photos.number', { number: position + 1 })}
+              style={thumb !== photo && styles.dimmed}
+              onPress={() => setIndex(position)}
+            >
+              <Picture photo={thumb} side={48} />
+            </Tappable>
+          ))}
+        </Row>
+      )}
+      {enlarged && photo && <PhotoViewer photo={photo} onClose={() => setEnlarged(false)} />}
+    </View>
+  );
+}
+
+function ItemDetail({ item }: { item: Item }) {
+  const { t } = useTranslation();
+  const [isOwn, isOnline] = [item.ownerId === useMe().id, useIsOnline()];
+  const [requesting, setRequesting] = useState(false);
+  const swap = useApiQuery(swapsApi.openItems, {}).data?.items.find(
+    ({ itemId }) => itemId === item.id,
+  );
+
+  function mainAction() {
+    if (isOwn && isEditable(item.status))
+      return (
+        <Button label={t('common.edit')} onPress={() => router.push(`/items/${item.id}/edit`)} />
+      );
+    if (swap)
+      return (
+        <Button
+          kind="soft"
+          label={t('items.openSwap')}
+          onPress={() => router.push(`/swaps/${swap.swapId}`)}
+        />
+      );
+    if (item.status !== 'swappable') return null;
+    return (
+      <Button
+        label={t(isOnline ? 'items.request' : 'common.needsNetwork')}
+        disabled={!isOnline}
+        onPress={() => setRequesting(true)}
+      />
+    );
+  }
+
+  return (
+    <Screen scroll={false} footer={mainAction()}>
+      <ScrollView>
+        <Gallery item={item} />
+        <Column style={styles.text}>
+          <Text variant="title">{item.title}</Text>
+          <Row wrap>
+            {kindOf(t, item).map((label) => (
+              <Tag key={label} label={label} />
+            ))}
+            {item.condition && <Tag kind="brand" label={t(`items.conditions.${item.condition}`)} />}
+            {item.status !== 'swappable' && (
+              <Tag kind="attention" label={t(`items.groups.${item.status}`)} />
+            )}
+          </Row>
+          {item.missingNote ? <Text tone="attention">{item.missingNote}</Text> : null}
+          {item.description ? <Text>{item.description}</Text> : null}
+          {!isOwn && (
+            <Card>
+              <MemberRow member={{ ...item.owner, city: whereIs(t, item) }} />
+            </Card>
+          )}
+        </Column>
+      </ScrollView>
+      <View style={styles.back}>
+        <BackButton ground="card" />
+      </View>
+      {requesting && <RequestSheet item={item} onClose={() => setRequesting(false)} />}
+    </Screen>
+  );
+}
+
+export function ItemScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const item = useApiQuery(itemsApi.get, { params: { id } });
+  if (item.data && !isApiError(item.error, 'not_found')) return <ItemDetail item={item.data} />;
+  return (
+    <Screen title="">
+      <Unloaded query={item} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { aspectRatio: 7 / 6, width: '100%', maxHeight: 480 },
+  thumbs: { paddingHorizontal: space.lg, paddingTop: space.md },
+  dimmed: { opacity: 0.55 },
+  text: { padding: space.lg },
+  back: { position: 'absolute', top: space.lg, left: space.lg },
+});

@@ -1,0 +1,21 @@
+import { CATEGORIES, CONDITIONS, type ItemCard } from '@puzzle-swap/domain/items';
+import type { TFunction } from 'i18next';
+
+export const categoryOptions = (t: TFunction) =>
+  CATEGORIES.map((value) => ({ value, label: t(`items.categories.${value}`) }));
+
+export const conditionOptions = (t: TFunction) =>
+  CONDITIONS.map((value) => ({ value, label: t(`items.conditions.${value}`) }));
+
+/** The category, then the piece count if there is one. */
+export function kindOf(
+  t: TFunction,
+  { category, pieceCount }: Pick<ItemCard, 'category' | 'pieceCount'>,
+): string[] {
+  const name = t(`items.categories.${category}`);
+  return pieceCount === null ? [name] : [name, t('items.pieces', { count: pieceCount })];
+}
+
+export function whereIs(t: TFunction, { city, distanceBand }: ItemCard): string {
+  return `${city} · ${distanceBand === 'far' ? t('items.far') : t('items.within', { band: distanceBand })}`;
+}

@@ -1,0 +1,23 @@
+import { membersApi } from '@puzzle-swap/domain/members';
+import { useLocalSearchParams } from 'expo-router';
+import { useApiQuery } from '@/platform/queries';
+import { Screen } from '@/ui/Screen';
+import { Unloaded } from '@/ui/States';
+import { ProfileHeader, ProfileSections } from './ProfileSections';
+
+export function ProfileScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const profile = useApiQuery(membersApi.profile, { params: { id } });
+  return (
+    <Screen title="">
+      {profile.data ? (
+        <>
+          <ProfileHeader member={profile.data} />
+          <ProfileSections id={id} />
+        </>
+      ) : (
+        <Unloaded query={profile} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,13 @@
+import { averageRating, type MemberCard } from '@puzzle-swap/domain/members';
+import type { TFunction } from 'i18next';
+
+export const LANGUAGE_OPTIONS = [
+  { value: 'en' as const, label: 'English' },
+  { value: 'fr' as const, label: 'Français' },
+];
+
+export function standingOf(t: TFunction, member: MemberCard): string {
+  const average = averageRating(member);
+  const rating = average === null ? t('members.new') : t('members.rating', { average });
+  return [rating, t('members.swaps', { count: member.completedSwaps }), member.city].join(' · ');
+}

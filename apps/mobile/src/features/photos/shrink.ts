@@ -1,0 +1,13 @@
+import { PHOTO_LIMITS } from '@puzzle-swap/domain/photos';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import type { ImagePickerAsset } from 'expo-image-picker';
+
+export async function shrink({ uri, width, height }: ImagePickerAsset): Promise<string> {
+  const side = Math.min(PHOTO_LIMITS.fullSide, Math.max(width, height));
+  const resized = ImageManipulator.manipulate(uri).resize(
+    width > height ? { width: side } : { height: side },
+  );
+  return (
+    await (await resized.renderAsync()).saveAsync({ format: SaveFormat.JPEG, compress: 0.85 })
+  ).uri;
+}

@@ -1,0 +1,88 @@
+import { type Swap, type SwapAction, swapsApi } from '@puzzle-swap/domain/swaps';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ReviewSheet } from '@/features/reviews/ReviewSheet';
+import { useErrorText } from '@/i18n/errors';
+import { useApiMutation, useIsOnline } from '@/platform/queries';
+import { Button } from '@/ui/Button';
+import { ErrorText } from '@/ui/Field';
+import { Row } from '@/ui/Layout';
+import { Confirm } from '@/ui/Sheet';
+import { space, TOUCH_TARGET } from '@/ui/theme';
+import { ProposeSheet } from './ProposeSheet';
+import { SWAP_VIEWS } from './views';
+
+/** In the order shown. */
+const KINDS = {
+  accept: 'primary',
+  ship: 'primary',
+  receive: 'primary',
+  hand_over: 'soft',
+  propose: 'soft',
+  decline: 'plain',
+  cancel: 'plain',
+} as const;
+const ORDER = Object.keys(KINDS) as SwapAction[];
+
+/** These cannot be taken back, so they ask first. */
+type Final = 'decline' | 'cancel' | 'receive' | 'hand_over';
+
+export function SwapActions({ swap }: { swap: Swap }) {
+  const { t } = useTranslation();
+  const [errorText, isOnline] = [useErrorText(), useIsOnline()];
+  const act = useApiMutation(swapsApi.act, { invalidates: SWAP_VIEWS });
+  const [sheet, setSheet] = useState<'propose' | 'review'>();
+  const [asking, setAsking] = useState<{ action: Final; version: number }>();
+
+  function run(body: { action: SwapAction; version: number }): void {
+    setAsking(undefined);
+    act.mutate({ params: { id: swap.id }, body });
+  }
+
+  function press(action: SwapAction): void {
+    if (action === 'propose') setSheet(action);
+    else if (action === 'accept' || action === 'ship') run({ action, version: swap.version });
+    else setAsking({ action, version: swap.version });
+  }
+
+  const shown = ORDER.filter((action) => swap.allowedActions.includes(action));
+  return (
+    <>
+      {shown.length > 0 && (
+        <Row wrap>
+          {shown.map((action) => (
+            <Button
+              key={action}
+              kind={KINDS[action]}
+              label={t(`swaps.actions.${action}`)}
+              disabled={!isOnline || act.isPending}
+              style={styles.action}
+              onPress={() => press(action)}
+            />
+          ))}
+        </Row>
+      )}
+      {swap.canReview && <Button label={t('reviews.leave')} onPress={() => setSheet('review')} />}
+      <ErrorText>
+        {isOnline ? (act.error ? errorText(act.error) : undefined) : t('common.needsNetwork')}
+      </ErrorText>
+      {sheet === 'propose' && <ProposeSheet swap={swap} onClose={() => setSheet(undefined)} />}
+      {sheet === 'review' && <ReviewSheet swap={swap} onClose={() => setSheet(undefined)} />}
+      {asking && (
+        <Confirm
+          title={t(`swaps.actions.${asking.action}`)}
+          message={t(`swaps.confirm.${asking.action}`)}
+          confirmLabel={t('swaps.yes')}
+          cancelLabel={t('swaps.notNow')}
+          onConfirm={() => run(asking)}
+          onClose={() => setAsking(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1, maxWidth: '100%', minHeight: TOUCH_TARGET, paddingHorizontal: space.sm },
+});

@@ -1,0 +1,86 @@
+import type { Swap, SwapItem, SwapState } from '@puzzle-swap/domain/swaps';
+import { router } from 'expo-router';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Gift from 'lucide-react-native/icons/gift';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useMe } from '@/platform/account';
+import { Card } from '@/ui/Card';
+import { Icon } from '@/ui/Icon';
+import { Column, Row } from '@/ui/Layout';
+import { Picture } from '@/ui/Picture';
+import { Tappable } from '@/ui/Tappable';
+import { Text } from '@/ui/Text';
+import { makeStyles, radius } from '@/ui/theme';
+import { SwapActions } from './SwapActions';
+import { nextStep, sidesOf } from './sentences';
+
+const STEPS: SwapState[] = ['pending', 'accepted', 'shipped_partial', 'completed'];
+
+function Side({ label, items }: { label: string; items: SwapItem[] }) {
+  const { t } = useTranslation();
+  return (
+    <Column fill gap="xs" align="center">
+      <Text variant="small" tone="muted">
+        {label}
+      </Text>
+      <Row wrap gap="xs" justify="center">
+        {items.length === 0 && <Icon glyph={Gift} size={44} tone="brand" />}
+        {items.map((item) => (
+          <Tappable
+            key={item.id}
+            aria-label={item.title}
+            onPress={() => router.push(`/items/${item.id}`)}
+          >
+            <Picture photo={item.photo} side={items.length > 2 ? 44 : 56} />
+          </Tappable>
+        ))}
+      </Row>
+      <Text variant="caption" centered numberOfLines={2}>
+        {items.map((item) => item.title).join(', ') || t('swaps.gift')}
+      </Text>
+    </Column>
+  );
+}
+
+export function SwapSummary({ swap }: { swap: Swap }) {
+  const { t } = useTranslation();
+  const [styles, me] = [useStyles(), useMe()];
+  const { give, get } = sidesOf(swap, me.id);
+  const reached = STEPS.indexOf(swap.state);
+  return (
+    <Card>
+      <Row gap="xs">
+        <Side label={t('swaps.give')} items={give} />
+        <Icon glyph={ArrowLeftRight} />
+        <Side label={t('swaps.get')} items={get} />
+      </Row>
+      {reached >= 0 && (
+        <Row gap="xs" align="flex-start">
+          {STEPS.map((state, step) => (
+            <Column key={state} fill gap="xs" aria-current={step === reached && 'step'}>
+              <View style={[styles.bar, step <= reached && styles.reached]} />
+              <Text variant="caption" tone={step <= reached ? 'brand' : 'muted'}>
+                {t(`swaps.states.${state}`)}
+              </Text>
+            </Column>
+          ))}
+        </Row>
+      )}
+      <Column gap="none">
+        <Text variant="strong">{nextStep(t, swap, me.id)}</Text>
+        {swap.deadlineAt && (
+          <Text variant="small" tone="muted">
+            {t('swaps.expires', { date: new Date(swap.deadlineAt) })}
+          </Text>
+        )}
+      </Column>
+      <SwapActions swap={swap} />
+    </Card>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: { height: 4, backgroundColor: colors.line, borderRadius: radius.round },
+  reached: { backgroundColor: colors.brand },
+}));

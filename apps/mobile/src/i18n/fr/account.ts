@@ -1,3 +1,0 @@
-import type { account as english } from '../en/account';
-
-export const account: typeof english = { errors: {} };

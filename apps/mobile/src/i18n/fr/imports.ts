@@ -1,3 +1,0 @@
-import type { imports as english } from '../en/imports';
-
-export const imports: typeof english = { errors: {} };

@@ -1,3 +1,0 @@
-import type { legal as english } from '../en/legal';
-
-export const legal: typeof english = { errors: {} };

@@ -1,3 +1,0 @@
-import type { moderation as english } from '../en/moderation';
-
-export const moderation: typeof english = { errors: {} };

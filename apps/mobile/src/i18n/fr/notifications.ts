@@ -1,3 +1,0 @@
-import type { notifications as english } from '../en/notifications';
-
-export const notifications: typeof english = { errors: {} };

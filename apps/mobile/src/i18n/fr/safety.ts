@@ -1,3 +1,0 @@
-import type { safety as english } from '../en/safety';
-
-export const safety: typeof english = { errors: {} };

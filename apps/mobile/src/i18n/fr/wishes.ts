@@ -1,3 +1,0 @@
-import type { wishes as english } from '../en/wishes';
-
-export const wishes: typeof english = { errors: {} };

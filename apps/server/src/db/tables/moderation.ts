@@ -1,1 +1,0 @@
-export type ModerationTables = Record<never, never>;

@@ -1,1 +1,0 @@
-export type WishTables = Record<never, never>;

@@ -1,3 +1,0 @@
-import type { Feature } from '../../kernel/feature.ts';
-
-export const wishes: Feature = {};
