@@ -3,6 +3,7 @@ import { type Language, languageSchema } from '@puzzle-swap/domain/members';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { en } from './en';
 import { fr } from './fr';
 
@@ -24,6 +25,7 @@ void i18next.use(initReactI18next).init({
 });
 
 export function setLanguage(language: Language): void {
+  if (Platform.OS === 'web') document.documentElement.lang = language;
   void i18next.changeLanguage(language);
 }
 

@@ -7,9 +7,13 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { setLanguage } from '@/i18n';
 import { AccountProvider } from '@/platform/account';
+import { followDevice } from '@/platform/network';
 import { restoreSession, useSession } from '@/platform/session';
 import { ToastHost } from '@/ui/Toast';
 import { fonts } from '@/ui/theme';
+import { OfflineBanner } from './OfflineBanner';
+
+followDevice();
 
 export function Root() {
   const { restored, me } = useSession();
@@ -27,6 +31,7 @@ export function Root() {
   return (
     <AccountProvider key={me?.id} me={me}>
       <StatusBar style="auto" />
+      <OfflineBanner />
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={me?.profileComplete === true}>
           <Stack.Screen name="(member)" />

@@ -40,7 +40,7 @@ export function Chip({ role, label, checked, onPress }: ChipProps) {
 interface ChoiceProps<T, Value, Change> extends FieldProps {
   options: Option<T>[];
   value: Value;
-  onChange(value: Change): void;
+  onChange(value: NoInfer<Change>): void;
 }
 
 export function SingleChoice<T extends string>({
@@ -97,7 +97,7 @@ interface SegmentedProps<T> {
   label: string;
   options: (Option<T> & { badge?: number })[];
   value: T;
-  onChange(value: T): void;
+  onChange(value: NoInfer<T>): void;
 }
 
 /** Switches between views of one screen. */

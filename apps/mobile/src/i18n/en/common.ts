@@ -9,6 +9,7 @@ export const common = {
   loading: 'Loading',
   retry: 'Retry',
   save: 'Save',
+  offline: 'Offline: showing what was last loaded',
   needsNetwork: 'This needs a connection.',
   notLoadedOffline: 'You are offline. This will load when you are back online.',
   tabs: { table: 'Table', box: 'Box', swaps: 'Swaps', profile: 'Profile' },

@@ -9,6 +9,7 @@ export const common: typeof english = {
   loading: 'Chargement',
   retry: 'Réessayer',
   save: 'Enregistrer',
+  offline: 'Hors ligne : dernier contenu chargé',
   needsNetwork: 'Une connexion est nécessaire.',
   notLoadedOffline: 'Vous êtes hors ligne. Le contenu s’affichera au retour de la connexion.',
   tabs: { table: 'Table', box: 'Boîte', swaps: 'Échanges', profile: 'Profil' },

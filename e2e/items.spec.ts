@@ -1,0 +1,125 @@
+import { itemsApi } from '@puzzle-swap/domain/items';
+import { choosePhoto, field, openTab, press, shown } from './support/steps.ts';
+import { expect, test } from './support/test.ts';
+
+test('Check 2: Missing-pieces validation', async ({ community, open }) => {
+  const camille = await community.join('Camille');
+  const page = await open(camille, 'box');
+  await press(page, 'Add an item');
+  await choosePhoto(page, 'Library');
+  await field(page, 'Title').fill('Alpine lake');
+  await field(page, 'Piece count').fill('1000');
+  await page.getByRole('radio', { name: 'Missing pieces' }).click();
+  await press(page, 'Save');
+  await expect(shown(page, 'Say which pieces are missing.')).toBeVisible();
+  expect((await camille.call(itemsApi.box)).items).toEqual([]);
+  await field(page, 'What is missing?').fill('One corner');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await press(page, 'Save');
+  await expect(shown(page, 'Swappable · 1')).toBeVisible();
+
+  await press(page, 'Add an item');
+  await expect(field(page, 'Title')).toHaveValue('');
+  await expect(page.getByRole('button', { name: 'Remove photo' })).toHaveCount(0);
+});
+
+test('Check 3: Kept items stay private', async ({ community, open }) => {
+  const camille = await community.join('Camille', { geohash5: 'gcpvj' });
+  await camille.addItem({ title: 'Alpine lake' });
+  await camille.addItem({ title: 'Family heirloom', status: 'kept' });
+  const page = await open(await community.join('Noé'));
+  await expect(shown(page, 'No items match — widen filters or go worldwide.')).toBeVisible();
+  await openTab(page, 'Worldwide');
+  await expect(shown(page, 'Alpine lake')).toBeVisible();
+  await expect(page.getByText('Family heirloom')).toHaveCount(0);
+});
+
+test('Check 4: Filters', async ({ community, open }) => {
+  const camille = await community.join('Camille');
+  const photos = [await camille.upload()];
+  for (let index = 0; index < 25; index++) {
+    await camille.addItem({
+      photos,
+      title: `Match ${index}.`,
+      category: 'board_game',
+      condition: 'like_new',
+    });
+    await camille.addItem({
+      photos,
+      title: `Other ${index}`,
+      ...(index % 2 ? { category: 'board_game' } : { condition: 'like_new' }),
+    });
+  }
+  const page = await open(await community.join('Noé'));
+  await press(page, 'Filters');
+  for (const name of ['Board game', 'Like new']) await page.getByRole('checkbox', { name }).click();
+  await field(page, 'Fewest pieces').fill('2000');
+  await field(page, 'Most pieces').fill('1000');
+  await press(page, 'Show results');
+  await expect(shown(page, 'The minimum is above the maximum.')).toBeVisible();
+  await field(page, 'Fewest pieces').fill('');
+  await press(page, 'Show results');
+  await expect(shown(page, 'Filters · 3')).toBeVisible();
+
+  const seen = new Set();
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    for (const title of await page.getByText(/^(Match|Other) /).allTextContents()) seen.add(title);
+    await page.mouse.wheel(0, 400);
+    expect(seen).toContain('Match 0.');
+  }).toPass({ intervals: [150], timeout: 30_000 });
+  expect([...seen].filter((title) => title.startsWith('Other'))).toEqual([]);
+});
+
+test('the editor explains bad input, retries an upload, and loses nothing', async ({
+  community,
+  open,
+}) => {
+  const page = await open(await community.join('Camille'), 'items/new');
+  await field(page, 'Title').fill('Lake\u0000');
+  await choosePhoto(page, 'Library', Buffer.from('not a photo'));
+  await expect(shown(page, 'This file is not a readable photo.')).toBeVisible();
+  await press(page, 'Remove photo');
+  await choosePhoto(page, 'Library', Buffer.alloc(16 * 1024 * 1024));
+  await expect(shown(page, 'at most 15 MB')).toBeVisible();
+  await press(page, 'Remove photo');
+  await press(page, 'Save');
+  await expect(shown(page, 'Remove the invisible or special characters.')).toBeVisible();
+  await field(page, 'Title').fill('Alpine lake');
+
+  await page.route('**/uploads', (route) => route.abort(), { times: 1 });
+  await choosePhoto(page, 'Library');
+  await press(page, 'Retry');
+  await expect(page.getByText(/Uploading|cannot be reached/)).toHaveCount(0);
+  await page.reload();
+  await expect(field(page, 'Title')).toHaveValue('Alpine lake');
+  await expect(page.locator('img[src*="/photos/"]')).toHaveCount(1);
+});
+
+test('an item is edited, then deleted', async ({ community, open }) => {
+  const camille = await community.join('Camille');
+  const page = await open(camille, `items/${(await camille.addItem()).id}`);
+  await press(page, 'Edit');
+  await field(page, 'Title').fill('Frozen lake');
+  await press(page, 'Save');
+  await expect(page.getByRole('heading', { name: 'Frozen lake' })).toBeVisible();
+  await press(page, 'Edit');
+  await press(page, 'Delete');
+  await press(page.getByRole('dialog'), 'Delete');
+  await expect(shown(page, 'Your box is empty')).toBeVisible();
+});
+
+test('offline, the Table shows what it had under a banner and requests are off', async ({
+  community,
+  open,
+}) => {
+  await (await community.join('Camille')).addItem();
+  const page = await open(await community.join('Noé'));
+  await press(page, /Alpine lake/);
+  await expect(shown(page, 'Request swap')).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(page.getByRole('button', { name: 'This needs a connection.' })).toBeDisabled();
+  await press(page, 'Back');
+  await expect(shown(page, 'Offline: showing what was last loaded')).toBeVisible();
+  await expect(page.getByRole('button', { name: /Alpine lake/ })).toBeVisible();
+});
