@@ -1,7 +1,7 @@
-import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, globSync, mkdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { CITIES_FILE, WEB_APP_DIR } from '../apps/server/src/platform/paths.ts';
+import { exportApp } from './expo.ts';
 
 interface Target {
   sources: string[];
@@ -23,12 +23,7 @@ const TARGETS: Record<string, Target> = {
       'packages/*/src/**',
     ],
     output: WEB_APP_DIR,
-    build: () =>
-      execFileSync('expo', ['export', '--platform', 'web', '--output-dir', WEB_APP_DIR], {
-        cwd: 'apps/mobile',
-        stdio: ['ignore', 'ignore', 'inherit'],
-        env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-      }),
+    build: () => exportApp(['web'], WEB_APP_DIR),
   },
 };
 

@@ -1,9 +1,10 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { chownSync, globSync, mkdtempSync, rmSync } from 'node:fs';
+import { chownSync, mkdtempSync, rmSync } from 'node:fs';
 import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
+import { findInitdb } from './programs.ts';
 
 export interface ThrowawayPostgres {
   url: string;
@@ -29,7 +30,7 @@ function unprivilegedUser() {
 export async function startPostgres(
   settings: Record<string, string> = {},
 ): Promise<ThrowawayPostgres> {
-  const [initdb] = globSync('/usr/lib/postgresql/*/bin/initdb');
+  const initdb = findInitdb();
   if (!initdb) throw new Error('PostgreSQL was not found');
   const folder = mkdtempSync(join(tmpdir(), 'puzzle-swap-pg-'));
   const user = unprivilegedUser();

@@ -1,0 +1,12 @@
+import { globSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { exportApp } from './expo.ts';
+
+const PLATFORMS = ['ios', 'android'];
+
+exportApp(PLATFORMS, resolve('dist/phone'));
+for (const platform of PLATFORMS) {
+  const [bundle] = globSync(`dist/phone/_expo/static/js/${platform}/entry-*.js`);
+  if (!bundle) throw new Error(`No ${platform} bundle was made`);
+  console.log(bundle);
+}
