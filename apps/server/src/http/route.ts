@@ -2,6 +2,7 @@ import {
   type ApiError,
   type Endpoint,
   errorReplySchema,
+  errors,
   invalidInput,
   type ParsedInput,
   type Reply,
@@ -54,17 +55,13 @@ async function readFile(
   request: FastifyRequest,
   { fileLimit }: RouteRules<Access>,
 ): Promise<UploadedFile> {
-  const missing = () => invalidInput({ file: { code: 'required' } });
-  try {
-    const part = await request.file({
-      limits: { fileSize: fileLimit?.bytes, files: 1, fields: 10 },
-    });
-    if (part) return { name: part.filename, content: await part.toBuffer() };
-  } catch (error) {
-    const tooLarge = error instanceof request.server.multipartErrors.RequestFileTooLargeError;
-    if (tooLarge && fileLimit) throw fileLimit.refusal('file');
-  }
-  throw missing();
+  const limits = { fileSize: fileLimit?.bytes, files: 1, fields: 10 };
+  const part = await request.file({ limits }).catch(() => undefined);
+  const content = await part?.toBuffer().catch(() => undefined);
+  // Past the limit the file is cut short, and reading it does not always throw.
+  if (part?.file.truncated) throw fileLimit?.refusal('file') ?? errors.too_large();
+  if (!part || !content) throw invalidInput({ file: { code: 'required' } });
+  return { name: part.filename, content };
 }
 
 /** A route that reads, or manages its own transaction. Members' writes use `command`. */
