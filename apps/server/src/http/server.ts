@@ -1,10 +1,10 @@
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import websocket from '@fastify/websocket';
 import { errors, invalidInput, validate } from '@puzzle-swap/domain/core';
 import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
+import helmet from 'helmet';
 import type { z } from 'zod';
 import type { Context } from '../kernel/context.ts';
 import type { Route } from '../kernel/feature.ts';
@@ -56,7 +56,11 @@ export async function createHttpServer(
   app.setNotFoundHandler((request, response) => refuse(errors.not_found(), request, response));
   readJsonWithZod(app);
 
-  await app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_SECURITY } });
+  // Built once: Fastify's own plugin for helmet rebuilds it on every request.
+  const secure = helmet({ contentSecurityPolicy: { directives: CONTENT_SECURITY } });
+  app.addHook('onRequest', (request, response, done) =>
+    secure(request.raw, response.raw, () => done()),
+  );
   await app.register(rateLimit, { global: false });
   await app.register(cookie, { hook: false });
   await app.register(multipart);
