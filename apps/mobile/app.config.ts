@@ -11,7 +11,8 @@ const config: ExpoConfig = {
     package: 'org.puzzleswap.app',
     blockedPermissions: ['android.permission.ACCESS_FINE_LOCATION'],
   },
-  web: { output: 'single' },
+  icon: './assets/icon.png',
+  web: { output: 'single', favicon: './assets/icon.png' },
   experiments: { baseUrl: process.env.WEB_BASE_URL },
   plugins: [
     'expo-router',

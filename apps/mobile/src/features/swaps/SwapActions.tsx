@@ -1,10 +1,11 @@
 import { type Swap, type SwapAction, swapsApi } from '@puzzle-swap/domain/swaps';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ReviewSheet } from '@/features/reviews/ReviewSheet';
 import { useErrorText } from '@/i18n/errors';
-import { useApiMutation, useIsOnline } from '@/platform/queries';
+import { keyOf, useApiMutation, useIsOnline } from '@/platform/queries';
 import { Button } from '@/ui/Button';
 import { ErrorText } from '@/ui/Field';
 import { Row } from '@/ui/Layout';
@@ -31,13 +32,19 @@ type Final = 'decline' | 'cancel' | 'receive' | 'hand_over';
 export function SwapActions({ swap }: { swap: Swap }) {
   const { t } = useTranslation();
   const [errorText, isOnline] = [useErrorText(), useIsOnline()];
+  const client = useQueryClient();
   const act = useApiMutation(swapsApi.act, { invalidates: SWAP_VIEWS });
   const [sheet, setSheet] = useState<'propose' | 'review'>();
   const [asking, setAsking] = useState<{ action: Final; version: number }>();
 
   function run(body: { action: SwapAction; version: number }): void {
     setAsking(undefined);
-    act.mutate({ params: { id: swap.id }, body });
+    const params = { id: swap.id };
+    // Shown at once, so that a quick next tap carries the new version.
+    act.mutate(
+      { params, body },
+      { onSuccess: (next) => client.setQueryData(keyOf(swapsApi.get, { params }), next) },
+    );
   }
 
   function press(action: SwapAction): void {

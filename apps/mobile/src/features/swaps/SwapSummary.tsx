@@ -20,7 +20,7 @@ const STEPS: SwapState[] = ['pending', 'accepted', 'shipped_partial', 'completed
 function Side({ label, items }: { label: string; items: SwapItem[] }) {
   const { t } = useTranslation();
   return (
-    <Column fill gap="xs" align="center">
+    <Column fill gap="xs" align="center" style={{ alignSelf: 'flex-start' }}>
       <Text variant="small" tone="muted">
         {label}
       </Text>
