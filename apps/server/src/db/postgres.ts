@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import { errors } from '@puzzle-swap/domain/core';
-import { Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Database } from './database.ts';
 import type { Db, Tables } from './tables/index.ts';
@@ -8,17 +8,29 @@ import type { Db, Tables } from './tables/index.ts';
 // Serialization failure, deadlock, and a duplicate key that a second look will see.
 const CONFLICTS = new Set(['40001', '40P01', '23505']);
 const MAX_ATTEMPTS = 25;
+const RETRY_LOCK = 1;
 // Each one costs memory in every connection.
 const MAX_PREPARED = 500;
 
 // Times and counts are bigints, and all fit in a number.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
+/** Retries queue behind one lock, or a crowd of them could deadlock each other without end. */
+function inTurn<T>(db: Db, work: (connection: Db) => Promise<T>): Promise<T> {
+  return db.connection().execute(async (connection) => {
+    await sql`select pg_advisory_lock(${RETRY_LOCK})`.execute(connection);
+    return work(connection).finally(() =>
+      sql`select pg_advisory_unlock(${RETRY_LOCK})`.execute(connection),
+    );
+  });
+}
+
 /** Serializable, so that a use case may assume it runs alone, as it does on SQLite. */
 async function serializable<T>(db: Db, work: (transaction: Db) => Promise<T>): Promise<T> {
+  const run = (on: Db) => on.transaction().setIsolationLevel('serializable').execute(work);
   for (let attempt = 1; ; attempt++) {
     try {
-      return await db.transaction().setIsolationLevel('serializable').execute(work);
+      return await (attempt === 1 ? run(db) : inTurn(db, run));
     } catch (error) {
       if (!(error instanceof pg.DatabaseError && CONFLICTS.has(error.code ?? ''))) throw error;
       if (attempt === MAX_ATTEMPTS) throw Object.assign(errors.unavailable(), { cause: error });

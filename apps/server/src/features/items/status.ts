@@ -22,6 +22,11 @@ export async function setItemStatus(
   status: ItemStatus,
 ): Promise<void> {
   if (ids.length === 0) return;
-  const items = await write.db.selectFrom('items').selectAll().where('id', 'in', ids).execute();
+  const items = await write.db
+    .selectFrom('items')
+    .selectAll()
+    .where('id', 'in', ids)
+    .orderBy('id')
+    .execute();
   for (const item of items) if (item.status !== status) await changeStatus(write, item, status);
 }

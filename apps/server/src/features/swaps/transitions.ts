@@ -49,8 +49,9 @@ export async function closeSwap(
 /** Reserves the items, and declines every other request that counted on one of them. */
 export async function acceptSwap(write: Write, swap: LoadedSwap, actorId: string): Promise<void> {
   const itemIds = itemIdsOf(swap);
-  await updateSwap(write, swap.id, { state: 'accepted', deadlineAt: null });
+  // Items first: a rival then waits here holding nothing, rather than in a deadlock.
   await setItemStatus(write, itemIds, 'in_swap');
+  await updateSwap(write, swap.id, { state: 'accepted', deadlineAt: null });
   await announce(write, swap, 'accepted', actorId);
 
   for (const rival of await pendingSwapsWith(write, itemIds)) {
