@@ -36,13 +36,11 @@ export async function startServer(config: Config, clock?: Clock): Promise<Runnin
   const context = await openCommunity(config, clock);
   const http = await createHttpServer(context, routes);
   const url = await http.listen({ port: config.PORT, host: config.HOST });
-  const stoppers = features.flatMap((feature) => feature.start?.(context) ?? []);
   return {
     url,
     context,
     async close() {
       await http.close();
-      await Promise.all(stoppers.map((stop) => stop()));
       await context.close();
     },
   };

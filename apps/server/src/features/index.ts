@@ -1,5 +1,7 @@
 import type { Feature } from '../kernel/feature.ts';
+import { account } from './account/feature.ts';
 import { auth } from './auth/feature.ts';
+import { blocks } from './blocks/feature.ts';
 import { chat } from './chat/feature.ts';
 import { health } from './health/feature.ts';
 import { items } from './items/feature.ts';
@@ -22,4 +24,6 @@ export const features: Feature[] = [
   swaps,
   chat,
   reviews,
+  blocks,
+  account,
 ];

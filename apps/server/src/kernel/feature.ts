@@ -33,6 +33,4 @@ export interface Feature {
   routes?: Route[];
   listeners?: Listener[];
   jobs?: Record<string, Job>;
-  /** Starts work that lasts as long as the server, and returns what stops it. */
-  start?(context: Context): () => unknown;
 }

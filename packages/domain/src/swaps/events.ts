@@ -11,6 +11,7 @@ export const SWAP_EVENTS = [
   'handed_over',
   'completed',
   'expired',
+  'closed',
   'item_taken',
   'item_withdrawn',
 ] as const;

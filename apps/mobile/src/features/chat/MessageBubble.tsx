@@ -2,7 +2,10 @@ import type { Message } from '@puzzle-swap/domain/chat';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isFromBlocked } from '@/features/blocks/is-from-blocked';
 import { PhotoViewer } from '@/features/photos/PhotoViewer';
+import { useMe } from '@/platform/account';
+import { Button } from '@/ui/Button';
 import { Picture } from '@/ui/Picture';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
@@ -21,7 +24,12 @@ export function MessageBubble({
   const { t } = useTranslation();
   const styles = useStyles();
   const [enlarged, setEnlarged] = useState(false);
+  const [revealed, setRevealed] = useState(false);
+  const me = useMe();
   const { photo } = message;
+  if (isFromBlocked(message, me) && !revealed) {
+    return <Button kind="plain" label={t('blocks.reveal')} onPress={() => setRevealed(true)} />;
+  }
   if (message.kind === 'system') {
     return (
       <Text variant="small" tone="muted" centered style={styles.system}>
@@ -36,7 +44,7 @@ export function MessageBubble({
           <Picture photo={photo} side={200} />
         </Tappable>
       )}
-      {message.body ? (
+      {message.body || !photo ? (
         <Text selectable tone={isOwn ? 'onBrand' : 'ink'}>
           {text}
         </Text>

@@ -5,6 +5,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { BlockButton } from '@/features/blocks/BlockButton';
 import { MemberRow } from '@/features/members/MemberRow';
 import { PhotoViewer } from '@/features/photos/PhotoViewer';
 import { RequestSheet } from '@/features/swaps/RequestSheet';
@@ -108,6 +109,7 @@ function ItemDetail({ item }: { item: Item }) {
       </ScrollView>
       <View style={styles.back}>
         <BackButton ground="card" />
+        <BlockButton leave member={item.owner} />
       </View>
       {requesting && <RequestSheet item={item} onClose={() => setRequesting(false)} />}
     </Screen>
@@ -130,5 +132,13 @@ const styles = StyleSheet.create({
   thumbs: { paddingHorizontal: space.lg, paddingTop: space.md },
   dimmed: { opacity: 0.55 },
   text: { padding: space.lg },
-  back: { position: 'absolute', top: space.lg, left: space.lg },
+  back: {
+    position: 'absolute',
+    top: space.lg,
+    left: space.lg,
+    right: space.lg,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
 });

@@ -7,16 +7,16 @@ import { Column, Row } from '@/ui/Layout';
 import { Avatar } from '@/ui/Picture';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
-import { standingOf } from './labels';
+import { nameOf, standingOf } from './labels';
 
 export function MemberRow({ member }: { member: MemberCard }) {
   const { t } = useTranslation();
   return (
     <Tappable onPress={() => router.push(`/users/${member.id}`)}>
       <Row gap="md">
-        <Avatar name={member.displayName} url={member.avatarUrl} />
+        <Avatar name={nameOf(t, member)} url={member.avatarUrl} />
         <Column fill gap="none">
-          <Text variant="strong">{member.displayName}</Text>
+          <Text variant="strong">{nameOf(t, member)}</Text>
           <Text variant="small" tone="muted">
             {standingOf(t, member)}
           </Text>

@@ -1,7 +1,9 @@
 import { type Language, membersApi } from '@puzzle-swap/domain/members';
 import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '@/i18n/errors';
 import { useMe } from '@/platform/account';
@@ -42,7 +44,14 @@ export function OwnProfileScreen() {
           label={t('members.edit')}
           onPress={() => router.push('/edit-profile')}
         />
+        <MenuRow icon={Ban} label={t('blocks.title')} onPress={() => router.push('/blocked')} />
         <MenuRow icon={LogOut} label={t('members.signOut')} detail={me.email} onPress={signOut} />
+        <MenuRow
+          danger
+          icon={Trash}
+          label={t('account.title')}
+          onPress={() => router.push('/delete-account')}
+        />
       </Card>
       <ProfileSections id={me.id} />
     </Screen>

@@ -13,7 +13,7 @@ import { Column, Row } from '@/ui/Layout';
 import { Avatar } from '@/ui/Picture';
 import { Unloaded } from '@/ui/States';
 import { Text } from '@/ui/Text';
-import { standingOf } from './labels';
+import { nameOf, standingOf } from './labels';
 
 export function ProfileHeader({ member }: { member: MemberCard }) {
   const { t } = useTranslation();
@@ -69,7 +69,7 @@ export function ProfileSections({ id }: { id: string }) {
         {(review) => (
           <Card key={review.id}>
             <Row wrap justify="space-between">
-              <Text variant="strong">{review.author.displayName}</Text>
+              <Text variant="strong">{nameOf(t, review.author)}</Text>
               <Stars value={review.stars} />
             </Row>
             {review.comment ? <Text>{review.comment}</Text> : null}

@@ -9,5 +9,11 @@ export const LANGUAGE_OPTIONS = [
 export function standingOf(t: TFunction, member: MemberCard): string {
   const average = averageRating(member);
   const rating = average === null ? t('members.new') : t('members.rating', { average });
-  return [rating, t('members.swaps', { count: member.completedSwaps }), member.city].join(' · ');
+  return [rating, t('members.swaps', { count: member.completedSwaps }), member.city]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function nameOf(t: TFunction, member: MemberCard): string {
+  return member.status === 'deleting' ? t('account.deletedUser') : member.displayName;
 }

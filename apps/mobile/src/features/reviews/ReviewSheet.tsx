@@ -2,6 +2,7 @@ import { reviewInputSchema, reviewsApi } from '@puzzle-swap/domain/reviews';
 import { type Swap, swapsApi } from '@puzzle-swap/domain/swaps';
 import { useTranslation } from 'react-i18next';
 import { useContactWarning } from '@/features/chat/use-contact-warning';
+import { nameOf } from '@/features/members/labels';
 import { useApiMutation } from '@/platform/queries';
 import { Button } from '@/ui/Button';
 import { ErrorText, Field } from '@/ui/Field';
@@ -31,7 +32,7 @@ export function ReviewSheet({ swap, onClose }: { swap: Swap; onClose(): void }) 
   );
   return (
     <Sheet
-      title={t('reviews.title', { name: swap.partner.displayName })}
+      title={t('reviews.title', { name: nameOf(t, swap.partner) })}
       onClose={onClose}
       footer={footer}
     >

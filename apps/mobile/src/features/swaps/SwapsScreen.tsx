@@ -10,6 +10,8 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isFromBlocked } from '@/features/blocks/is-from-blocked';
+import { nameOf } from '@/features/members/labels';
 import { useMe } from '@/platform/account';
 import { useApiPages, useApiQuery } from '@/platform/queries';
 import { Card } from '@/ui/Card';
@@ -26,7 +28,8 @@ import { messageText } from './sentences';
 
 function SwapRow({ swap }: { swap: Swap }) {
   const { t } = useTranslation();
-  const yourTurn = isTurnOf(swap, useMe().id);
+  const me = useMe();
+  const yourTurn = isTurnOf(swap, me.id);
   return (
     <Card style={{ marginBottom: space.sm }} onPress={() => router.push(`/swaps/${swap.id}`)}>
       <Row gap="md">
@@ -38,9 +41,11 @@ function SwapRow({ swap }: { swap: Swap }) {
           <Text
             variant="small"
             numberOfLines={1}
-          >{`${swap.partner.displayName} · ${t(`swaps.states.${swap.state}`)}`}</Text>
+          >{`${nameOf(t, swap.partner)} · ${t(`swaps.states.${swap.state}`)}`}</Text>
           <Text variant="small" tone="muted" numberOfLines={1}>
-            {messageText(t, swap.lastMessage, swap)}
+            {isFromBlocked(swap.lastMessage, me)
+              ? t('blocks.hidden')
+              : messageText(t, swap.lastMessage, swap)}
           </Text>
         </Column>
         <Column gap="xs" align="flex-end">

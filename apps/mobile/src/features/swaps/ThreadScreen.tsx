@@ -4,6 +4,7 @@ import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
+import { BlockButton } from '@/features/blocks/BlockButton';
 import { Composer } from '@/features/chat/Composer';
 import { MessageBubble } from '@/features/chat/MessageBubble';
 import { useMessages } from '@/features/chat/use-messages';
@@ -38,7 +39,12 @@ function Thread({ swap }: { swap: Swap }) {
     </Text>
   );
   return (
-    <Screen scroll={false} title={<MemberRow member={swap.partner} />} footer={footer}>
+    <Screen
+      scroll={false}
+      title={<MemberRow member={swap.partner} />}
+      actions={<BlockButton member={swap.partner} />}
+      footer={footer}
+    >
       <ScrollView style={styles.summary} contentContainerStyle={styles.padded}>
         <SwapSummary swap={swap} />
       </ScrollView>

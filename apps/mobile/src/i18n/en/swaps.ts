@@ -64,6 +64,7 @@ export const swaps = {
     item_withdrawn: '{{name}} took “{{title}}” off the table',
     completed: 'The swap is complete',
     expired: 'The request expired',
+    closed: 'The request was closed',
     item_taken: '“{{title}}” went to another swap',
   },
   errors: {

@@ -66,6 +66,7 @@ export const swaps: typeof english = {
     item_withdrawn: '{{name}} a retiré « {{title}} » de la table',
     completed: 'L’échange est terminé',
     expired: 'La demande a expiré',
+    closed: 'La demande a été close',
     item_taken: '« {{title}} » fait l’objet d’un autre échange',
   },
   errors: {

@@ -11,6 +11,7 @@ import {
   removePhotoFiles,
   storePhotoFiles,
 } from './storage.ts';
+import { sweepUnusedPhotos } from './sweep.ts';
 
 export const photos: Feature = {
   routes: [
@@ -44,4 +45,5 @@ export const photos: Feature = {
       },
     }),
   ],
+  jobs: { sweepUnusedPhotos },
 };

@@ -4,6 +4,7 @@ import { command } from '../../http/command.ts';
 import { route } from '../../http/route.ts';
 import type { Feature } from '../../kernel/feature.ts';
 import { actOnSwap } from './act.ts';
+import { expireRequests } from './closing.ts';
 import { badgesOf, itemsInOpenSwaps, swapPage } from './inbox.ts';
 import { itemListeners } from './item-listeners.ts';
 import { requestSwap } from './request.ts';
@@ -48,4 +49,5 @@ export const swaps: Feature = {
     }),
   ],
   listeners: itemListeners,
+  jobs: { expireRequests },
 };

@@ -2,6 +2,7 @@ import { chatApi } from '@puzzle-swap/domain/chat';
 import { DAY, HOUR } from '@puzzle-swap/domain/core';
 import { itemsApi } from '@puzzle-swap/domain/items';
 import { reviewsApi } from '@puzzle-swap/domain/reviews';
+import { swapsApi } from '@puzzle-swap/domain/swaps';
 import { expect } from 'vitest';
 import { swapBetween } from '../../testing/community.ts';
 import { listen } from '../../testing/socket.ts';
@@ -95,4 +96,16 @@ test('a write repeated under one idempotency key happens once', async ({ communi
   const replies = await Promise.all([say('Hello'), say('Hello'), say('Hello')]);
   expect(replies.map((message) => message.seq)).toEqual([2, 2, 2]);
   expect((await refusal(say('Other'))).code).toBe('idempotency_key_reused');
+});
+
+test('the jobs expire a request once, and sweep only unused photos', async ({ community }) => {
+  const { a, swap, wanted } = await pair(community);
+  const unused = await a.upload();
+  community.advance(31 * DAY);
+  await Promise.all([community.runJobs(), community.runJobs()]);
+  expect((await a.call(swapsApi.list, { query: { list: 'past' } })).items).toMatchObject([
+    { id: swap.id, lastMessage: { body: 'expired', seq: 2 } },
+  ]);
+  const status = async ({ url }) => (await fetch(community.url + url)).status;
+  expect([await status(wanted.photos[0]), await status(unused)]).toEqual([200, 404]);
 });

@@ -4,6 +4,7 @@ import type { Row } from '../../db/tables/index.ts';
 import type { Write } from '../../kernel/context.ts';
 import type { Channel } from '../../platform/hub.ts';
 import { newId } from '../../platform/ids.ts';
+import { blockedBy } from '../members/blocks.ts';
 import { getUser } from '../members/queries.ts';
 import { memberCard } from '../members/views.ts';
 import { memberChannel, notify } from '../notifications/notifier.ts';
@@ -54,7 +55,8 @@ export async function postMessage(
 
   const name = senderId ? memberCard(await getUser(db, senderId)).displayName : '';
   for (const userId of [swap.ownerId, swap.requesterId]) {
-    const isNews = userId !== senderId;
+    const isMuted = kind !== 'system' && (await blockedBy(db, userId)).includes(senderId ?? '');
+    const isNews = userId !== senderId && !isMuted;
     await db
       .updateTable('swapParties')
       .set((eb) => ({ activityAt: now, unreadCount: eb('unreadCount', '+', isNews ? 1 : 0) }))

@@ -35,7 +35,7 @@ export async function closeSwap(
   await updateSwap(write, swap.id, {
     state,
     closeReason: reason,
-    closedAt: write.now,
+    closedAt: swap.closedAt ?? write.now,
     deadlineAt: null,
   });
   await write.db

@@ -1,0 +1,42 @@
+import { accountApi, DELETE_WORD } from '@puzzle-swap/domain/account';
+import { useTranslation } from 'react-i18next';
+import { call } from '@/platform/api';
+import { signOut } from '@/platform/session';
+import { Button } from '@/ui/Button';
+import { ErrorText } from '@/ui/Field';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { TextField } from '@/ui/TextField';
+import { useSchemaForm } from '@/ui/use-schema-form';
+
+export function DeleteAccountScreen() {
+  const { t } = useTranslation();
+  const form = useSchemaForm({
+    defaultValues: { confirm: '' },
+    schema: accountApi.remove.body,
+    onSubmit: (body) => call(accountApi.remove, { body }).then(signOut),
+  });
+  const footer = (
+    <>
+      <ErrorText>{form.failure}</ErrorText>
+      <Button
+        kind="danger"
+        label={t('account.confirm')}
+        busy={form.isSubmitting}
+        onPress={form.submit}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('account.title')} footer={footer}>
+      <Text>{t('account.erased')}</Text>
+      <Text>{t('account.retained')}</Text>
+      <TextField
+        {...form.text('confirm')}
+        label={t('account.typeWord', { word: DELETE_WORD })}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+    </Screen>
+  );
+}

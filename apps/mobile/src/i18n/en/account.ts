@@ -1,0 +1,14 @@
+export const account = {
+  title: 'Delete my account',
+  erased:
+    'Your profile, items and photos will be erased, and your pending requests closed. This cannot be undone.',
+  retained:
+    'Your partners keep the text of your messages and reviews, shown as from “Deleted user”.',
+  typeWord: 'Type {{word}} to confirm',
+  confirm: 'Delete for good',
+  deletedUser: 'Deleted user',
+  errors: {
+    wrong_word: 'Type the word exactly, in capitals.',
+    swap_underway: 'Finish or cancel your accepted swaps first.',
+  },
+};

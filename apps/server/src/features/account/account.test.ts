@@ -1,0 +1,60 @@
+import { globSync, readFileSync, statSync } from 'node:fs';
+import { accountApi } from '@puzzle-swap/domain/account';
+import { chatApi } from '@puzzle-swap/domain/chat';
+import { membersApi } from '@puzzle-swap/domain/members';
+import { reviewsApi } from '@puzzle-swap/domain/reviews';
+import { swapsApi } from '@puzzle-swap/domain/swaps';
+import { expect } from 'vitest';
+import { swapBetween } from '../../testing/community.ts';
+import { refusal, test } from '../../testing/test.ts';
+
+const leave = (member) => member.call(accountApi.remove, { body: { confirm: 'DELETE' } });
+
+async function everythingStored({ context: { db }, dataDir }) {
+  const tables = await db.introspection.getTables();
+  const rows = await Promise.all(
+    tables.map(({ name }) => db.selectFrom(name).selectAll().execute()),
+  );
+  const files = globSync(`${dataDir}/**`).filter((path) => statSync(path).isFile());
+  return [
+    JSON.stringify(rows),
+    ...files,
+    ...files.map((path) => readFileSync(path, 'latin1')),
+  ].join();
+}
+
+test('erasure leaves no address, name or photo, and the partner keeps their history', async ({
+  community,
+}) => {
+  const [leaver, partner] = [await community.join('Zebulon'), await community.join()];
+  const { swap, wanted } = await swapBetween(leaver, partner, 'completed');
+  const photo = await leaver.upload();
+  await leaver.call(chatApi.send, { params: { id: swap.id }, body: { photo } });
+  await leaver.call(reviewsApi.create, { body: { swapId: swap.id, stars: 5 } });
+  const traces = ['Zebulon', 'zebulon', leaver.email, photo.publicId, wanted.photos[0].publicId];
+  const found = async () =>
+    everythingStored(community).then((stored) => traces.filter((trace) => stored.includes(trace)));
+  expect(await found()).toEqual(traces);
+
+  await leave(leaver);
+  expect((await refusal(leaver.call(membersApi.me))).status).toBe(401);
+  await community.runJobs();
+  expect(await found()).toEqual([]);
+  expect((await partner.call(swapsApi.list)).items).toMatchObject([
+    { partner: { displayName: 'Deleted user' } },
+  ]);
+  expect(await partner.call(membersApi.me)).toMatchObject({ ratingSum: 5, completedSwaps: 1 });
+});
+
+test('deletion racing an acceptance has one winner', { repeats: 2 }, async ({ community }) => {
+  const [owner, requester] = [await community.join(), await community.join()];
+  const { swap } = await swapBetween(owner, requester);
+  const [left, accepted] = await Promise.allSettled([
+    leave(requester),
+    owner.act(swap, 'accept', { version: 1 }),
+  ]);
+  expect([left.status, accepted.status].sort()).toEqual(['fulfilled', 'rejected']);
+  expect((await owner.swap(swap)).state).toBe(
+    left.status === 'fulfilled' ? 'cancelled' : 'accepted',
+  );
+});
