@@ -1,4 +1,6 @@
 import { itemsApi } from '@puzzle-swap/domain/items';
+import sharp from 'sharp';
+import { jpeg } from '../apps/server/src/testing/pictures.ts';
 import { choosePhoto, field, openTab, press, shown } from './support/steps.ts';
 import { expect, test } from './support/test.ts';
 
@@ -122,4 +124,21 @@ test('offline, the Table shows what it had under a banner and requests are off',
   await press(page, 'Back');
   await expect(shown(page, 'Offline: showing what was last loaded')).toBeVisible();
   await expect(page.getByRole('button', { name: /Alpine lake/ })).toBeVisible();
+});
+
+test("a phone's photo is shrunk and set upright before it leaves the browser", async ({
+  community,
+  open,
+}) => {
+  const page = await open(await community.join('Camille'), 'items/new');
+  await page.route('**/uploads', (route) => route.abort());
+  const sideways = sharp(await jpeg({ width: 4000, height: 3000 })).withMetadata({
+    orientation: 6,
+  });
+  await choosePhoto(page, 'Library', await sideways.toBuffer());
+  const size = () =>
+    page
+      .locator('img[src^="blob:"]')
+      .evaluate((image) => [image.naturalWidth, image.naturalHeight]);
+  await expect.poll(size).toEqual([1200, 1600]);
 });

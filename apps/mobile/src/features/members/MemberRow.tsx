@@ -9,19 +9,23 @@ import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { nameOf, standingOf } from './labels';
 
-export function MemberRow({ member }: { member: MemberCard }) {
+/** `compact` keeps it to two lines, for a header. */
+export function MemberRow({ member, compact }: { member: MemberCard; compact?: boolean }) {
+  const lines = compact ? 1 : undefined;
   const { t } = useTranslation();
   return (
     <Tappable onPress={() => router.push(`/users/${member.id}`)}>
       <Row gap="md">
         <Avatar name={nameOf(t, member)} url={member.avatarUrl} />
         <Column fill gap="none">
-          <Text variant="strong">{nameOf(t, member)}</Text>
-          <Text variant="small" tone="muted">
+          <Text numberOfLines={lines} variant="strong">
+            {nameOf(t, member)}
+          </Text>
+          <Text numberOfLines={lines} variant="small" tone="muted">
             {standingOf(t, member)}
           </Text>
         </Column>
-        <Icon glyph={ChevronRight} size={18} tone="muted" />
+        {!compact && <Icon glyph={ChevronRight} size={18} tone="muted" />}
       </Row>
     </Tappable>
   );

@@ -41,7 +41,7 @@ function Thread({ swap }: { swap: Swap }) {
   return (
     <Screen
       scroll={false}
-      title={<MemberRow member={swap.partner} />}
+      title={<MemberRow compact member={swap.partner} />}
       actions={<BlockButton member={swap.partner} />}
       footer={footer}
     >
