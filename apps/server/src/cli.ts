@@ -1,6 +1,7 @@
 import { HOUR } from '@puzzle-swap/domain/core';
 import { program } from 'commander';
 import { openCommunity, runJobs, startServer } from './app.ts';
+import { addMemberCommands } from './commands/members.ts';
 import { readConfig, SettingsError } from './config.ts';
 
 program.name('puzzle-swap').description('Host a Puzzle Swap community');
@@ -34,6 +35,8 @@ program
     const failed = await runJobs(context).finally(context.close);
     if (failed.length > 0) program.error(`Failed: ${failed.join(', ')}`);
   });
+
+addMemberCommands(program);
 
 await program.parseAsync().catch((error) => {
   if (error instanceof SettingsError) program.error(error.message);

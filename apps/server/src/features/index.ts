@@ -2,8 +2,10 @@ import type { Feature } from '../kernel/feature.ts';
 import { account } from './account/feature.ts';
 import { auth } from './auth/feature.ts';
 import { blocks } from './blocks/feature.ts';
+import { catalogue } from './catalogue/feature.ts';
 import { chat } from './chat/feature.ts';
 import { health } from './health/feature.ts';
+import { imports } from './imports/feature.ts';
 import { items } from './items/feature.ts';
 import { members } from './members/feature.ts';
 import { notifications } from './notifications/feature.ts';
@@ -21,7 +23,9 @@ export const features: Feature[] = [
   notifications,
   auth,
   items,
+  imports,
   swaps,
+  catalogue,
   chat,
   reviews,
   blocks,

@@ -7,6 +7,8 @@ import { bearerToken } from './authenticate.ts';
 export interface RateLimit {
   max: number;
   per: number;
+  /** Guards against guessing, so it is counted across all of a community's servers. */
+  shared?: true;
 }
 
 export const READ_LIMIT: RateLimit = { max: 600, per: MINUTE };

@@ -5,6 +5,7 @@ import type { AccessTokens } from '../platform/access-tokens.ts';
 import type { Clock } from '../platform/clock.ts';
 import type { FileStore } from '../platform/file-store.ts';
 import type { Channel, Hub } from '../platform/hub.ts';
+import type { Mailer } from '../platform/mailer.ts';
 import type { Secret } from '../platform/secret.ts';
 
 /** What reading needs. Both a `Context` and a `Write` provide it. */
@@ -20,6 +21,7 @@ export interface Context extends Read {
   log: Logger;
   hub: Hub;
   files: FileStore;
+  sendMail: Mailer;
   accessTokens: AccessTokens;
   /** Runs a use case in one transaction. It may be retried: other effects go in `afterCommit`. */
   write<T>(work: (write: Write) => Promise<T>): Promise<T>;

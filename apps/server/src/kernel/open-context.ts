@@ -6,6 +6,7 @@ import { createAccessTokens } from '../platform/access-tokens.ts';
 import type { Clock } from '../platform/clock.ts';
 import { createFileStore } from '../platform/file-store.ts';
 import { createLocalHub } from '../platform/hub.ts';
+import { createMailer } from '../platform/mailer.ts';
 import { openSecret } from '../platform/secret.ts';
 import type { Context, Write } from './context.ts';
 import type { Listener } from './feature.ts';
@@ -45,6 +46,7 @@ export async function openContext(
     db: database.db,
     hub: createLocalHub(),
     files: createFileStore(config.DATA_DIR),
+    sendMail: createMailer(config),
     accessTokens: createAccessTokens(secret, clock),
 
     async write(work) {

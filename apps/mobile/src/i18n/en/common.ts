@@ -12,7 +12,7 @@ export const common = {
   offline: 'Offline: showing what was last loaded',
   needsNetwork: 'This needs a connection.',
   notLoadedOffline: 'You are offline. This will load when you are back online.',
-  tabs: { table: 'Table', box: 'Box', swaps: 'Swaps', profile: 'Profile' },
+  tabs: { table: 'Table', box: 'Box', wishes: 'Wishes', swaps: 'Swaps', profile: 'Profile' },
   errors: {
     network: 'The server cannot be reached. Check your connection and try again.',
     invalid_input: 'Something here is not valid. Check it and try again.',

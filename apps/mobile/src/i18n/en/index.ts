@@ -4,11 +4,18 @@ import { blocks } from './blocks';
 import { chat } from './chat';
 import { common } from './common';
 import { editor } from './editor';
+import { imports } from './imports';
 import { items } from './items';
+import { legal } from './legal';
 import { members } from './members';
+import { moderation } from './moderation';
+import { notifications } from './notifications';
+import { outbox } from './outbox';
+import { phone } from './phone';
 import { photos } from './photos';
 import { reviews } from './reviews';
 import { swaps } from './swaps';
+import { wishes } from './wishes';
 
 export const en = {
   common,
@@ -22,4 +29,11 @@ export const en = {
   reviews,
   blocks,
   account,
+  imports,
+  outbox,
+  phone,
+  moderation,
+  notifications,
+  legal,
+  wishes,
 };

@@ -12,7 +12,7 @@ export const common: typeof english = {
   offline: 'Hors ligne : dernier contenu chargé',
   needsNetwork: 'Une connexion est nécessaire.',
   notLoadedOffline: 'Vous êtes hors ligne. Le contenu s’affichera au retour de la connexion.',
-  tabs: { table: 'Table', box: 'Boîte', swaps: 'Échanges', profile: 'Profil' },
+  tabs: { table: 'Table', box: 'Boîte', wishes: 'Envies', swaps: 'Échanges', profile: 'Profil' },
   errors: {
     network: 'Le serveur est injoignable. Vérifiez votre connexion et réessayez.',
     invalid_input: 'Une information n’est pas valide. Vérifiez-la et réessayez.',

@@ -1,0 +1,3 @@
+import type { phone as english } from '../en/phone';
+
+export const phone: typeof english = { errors: {} };

@@ -1,0 +1,1 @@
+export type WishTables = Record<never, never>;
