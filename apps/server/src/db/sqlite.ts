@@ -3,6 +3,7 @@ import {
   CompiledQuery,
   type DatabaseConnection,
   Kysely,
+  SqliteAdapter,
   SqliteDialect,
   SqliteDriver,
 } from 'kysely';
@@ -14,6 +15,13 @@ import type { Tables } from './tables/index.ts';
 class ImmediateDriver extends SqliteDriver {
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+/** SQLite can roll back a schema change. Told so, Kysely migrates inside a transaction. */
+class TransactionalAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
   }
 }
 
@@ -35,6 +43,7 @@ export function openSqlite(path: string): Database {
   };
   const dialect = new SqliteDialect(config);
   dialect.createDriver = () => new ImmediateDriver(config);
+  dialect.createAdapter = () => new TransactionalAdapter();
 
   const db = new Kysely<Tables>({ dialect });
   return { db, transaction: (work) => db.transaction().execute(work) };

@@ -3,7 +3,7 @@ import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import websocket from '@fastify/websocket';
 import { errors, invalidInput, validate } from '@puzzle-swap/domain/core';
-import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
+import Fastify, { errorCodes, type FastifyInstance, type FastifyReply } from 'fastify';
 import helmet from 'helmet';
 import type { z } from 'zod';
 import type { Context } from '../kernel/context.ts';
@@ -41,6 +41,18 @@ function readJsonWithZod(app: FastifyInstance): void {
   app.setSerializerCompiler(() => JSON.stringify);
 }
 
+/** Mail programs unsubscribe by posting a form. No route reads one, so those with a body refuse it. */
+function ignoreForms(app: FastifyInstance): void {
+  app.addContentTypeParser(
+    'application/x-www-form-urlencoded',
+    { parseAs: 'buffer' },
+    (request, _, done) =>
+      done(
+        request.routeOptions.schema?.body ? new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE() : null,
+      ),
+  );
+}
+
 export async function createHttpServer(
   context: Context,
   routes: Route[],
@@ -55,6 +67,7 @@ export async function createHttpServer(
   app.setErrorHandler(refuse);
   app.setNotFoundHandler((request, response) => refuse(errors.not_found(), request, response));
   readJsonWithZod(app);
+  ignoreForms(app);
 
   // Built once: Fastify's own plugin for helmet rebuilds it on every request.
   const secure = helmet({ contentSecurityPolicy: { directives: CONTENT_SECURITY } });

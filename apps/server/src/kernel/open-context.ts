@@ -1,6 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import { pino } from 'pino';
 import type { Config } from '../config.ts';
+import { migrate } from '../db/migrate.ts';
 import { openDatabase } from '../db/open.ts';
 import { createAccessTokens } from '../platform/access-tokens.ts';
 import type { Clock } from '../platform/clock.ts';
@@ -27,7 +28,8 @@ export async function openContext(
   mkdirSync(config.DATA_DIR, { recursive: true, mode: 0o700 });
   const log = pino({ level: config.LOG_LEVEL });
   const secret = openSecret(config.DATA_DIR);
-  const database = await openDatabase(config, (err) => log.warn({ err }, 'connection lost'));
+  const database = openDatabase(config, (err) => log.warn({ err }, 'connection lost'));
+  await migrate(database.db);
   const listenersOf = Map.groupBy(listeners, (listener) => listener.event);
   const running = new Set<Promise<unknown>>();
 

@@ -3,6 +3,8 @@ import { EventEmitter } from 'node:events';
 /** A kind of live signal. A signal is small JSON that says what to look at, not the data itself. */
 export interface Channel<Signal> {
   name: string;
+  /** What listeners get when signals from other servers may have been missed: "look again". */
+  afterGap?: Signal;
   /** Never set: it carries the type. */
   signal?: Signal;
 }

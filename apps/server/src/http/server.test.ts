@@ -1,0 +1,29 @@
+import { endpoint } from '@puzzle-swap/domain/core';
+import { expect, onTestFinished } from 'vitest';
+import { z } from 'zod';
+import { test } from '../testing/test.ts';
+import { route } from './route.ts';
+import { createHttpServer } from './server.ts';
+
+test('a form reaches a route without a body, and no other', async ({ community }) => {
+  const post = (path, body?) =>
+    route(endpoint({ method: 'POST', path, summary: path, body }), {
+      access: 'guest',
+      handle() {},
+    });
+  const app = await createHttpServer(community.context, [
+    post('/plain'),
+    post('/json', z.object({ name: z.string() })),
+  ]);
+  onTestFinished(() => app.close());
+  const url = await app.listen({ host: '127.0.0.1' });
+  const statusOf = async (path, body) => (await fetch(url + path, { method: 'POST', body })).status;
+
+  const encoded = new URLSearchParams({ 'List-Unsubscribe': 'One-Click' });
+  const multipart = new FormData();
+  multipart.append('List-Unsubscribe', 'One-Click');
+  expect(await statusOf('/plain', encoded)).toBe(204);
+  expect(await statusOf('/plain', multipart)).toBe(204);
+  expect(await statusOf('/json', encoded)).toBe(415);
+  expect(await statusOf('/json', multipart)).toBe(400);
+});
