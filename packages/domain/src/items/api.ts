@@ -2,16 +2,19 @@ import { z } from 'zod';
 import {
   defineErrors,
   endpoint,
+  idList,
   idParams,
   idSchema,
   pageOf,
   pageQuery,
   queryParam,
+  text,
   timestampSchema,
 } from '../core/index.ts';
 import { memberCardSchema } from '../members/index.ts';
 import { photoSchema } from '../photos/index.ts';
 import { DISTANCE_BANDS } from '../places/index.ts';
+import { DETAIL_LIMITS, itemDetailsSchema } from './details.ts';
 import { tableFiltersSchema } from './filters.ts';
 import {
   categorySchema,
@@ -20,6 +23,7 @@ import {
   itemInputSchema,
   itemStatusSchema,
 } from './rules.ts';
+import { searchSchema } from './search.ts';
 
 export const itemCardSchema = z.object({
   id: idSchema,
@@ -38,12 +42,30 @@ export type ItemCard = z.infer<typeof itemCardSchema>;
 const itemSchema = itemCardSchema.extend({
   missingNote: z.string().nullable(),
   description: z.string(),
+  ...itemDetailsSchema.shape,
+  homes: z.int().describe('How many homes this copy has had, the present one included'),
+  foundComplete: z.int().describe('How many of them opened it and found it complete'),
   owner: memberCardSchema,
   listedAt: timestampSchema.nullable(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });
 export type Item = z.infer<typeof itemSchema>;
+
+const lookUpSchema = itemDetailsSchema.pick({ barcode: true, setNumber: true }).extend({
+  product: itemSchema
+    .pick({ title: true, brand: true, category: true, pieceCount: true, gameLanguage: true })
+    .nullable()
+    .describe('What most public listings with this code say'),
+  inBox: z.array(itemCardSchema).describe('Your own copies'),
+});
+export type LookUp = z.infer<typeof lookUpSchema>;
+
+export const BULK_LIMIT = 100;
+const bulkActionSchema = z.enum(['swappable', 'kept', 'delete']);
+export type BulkAction = z.infer<typeof bulkActionSchema>;
+
+const boxSearch = z.object({ q: queryParam(searchSchema) });
 
 export const itemErrors = defineErrors({
   item_frozen: [409, 'This item is part of a swap and cannot be changed.'],
@@ -62,14 +84,38 @@ export const itemsApi = {
     method: 'GET',
     path: '/me/items',
     summary: 'List your items, by status and then newest first',
-    query: pageQuery.extend({ status: queryParam(itemStatusSchema) }),
+    query: pageQuery.extend({ ...boxSearch.shape, status: queryParam(itemStatusSchema) }),
     reply: pageOf(itemCardSchema),
   }),
   boxCounts: endpoint({
     method: 'GET',
     path: '/me/items/counts',
     summary: 'Count your items by status',
+    query: boxSearch,
     reply: z.record(itemStatusSchema, z.int()),
+  }),
+  drafts: endpoint({
+    method: 'GET',
+    path: '/me/items/drafts',
+    summary: 'List your items that lack a photo, a condition or a piece count, newest first',
+    query: pageQuery,
+    reply: pageOf(itemCardSchema).extend({ total: z.int() }),
+  }),
+  bulk: endpoint({
+    method: 'POST',
+    path: '/me/items/bulk',
+    summary: 'Mark or delete many of your items',
+    body: z.object({ ids: idList(1, BULK_LIMIT), action: bulkActionSchema }),
+    reply: z.object({
+      skippedIds: z.array(idSchema).describe('Left as they were: drafts, or items in a swap'),
+    }),
+  }),
+  lookUp: endpoint({
+    method: 'GET',
+    path: '/products',
+    summary: 'Find what the community has listed under a barcode or a set number',
+    query: z.object({ code: text({ min: 1, ...DETAIL_LIMITS.setNumber }) }),
+    reply: lookUpSchema,
   }),
   ofMember: endpoint({
     method: 'GET',

@@ -1,3 +1,5 @@
 export * from './api.ts';
+export * from './details.ts';
 export * from './filters.ts';
 export * from './rules.ts';
+export * from './search.ts';

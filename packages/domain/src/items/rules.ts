@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { DAY, optionalText, rule, text } from '../core/index.ts';
 import { photoRefSchema } from '../photos/index.ts';
+import { itemDetailsSchema } from './details.ts';
 
 export const CATEGORIES = ['puzzle', 'brick_set', 'board_game'] as const;
 export const categorySchema = z.enum(CATEGORIES);
@@ -42,6 +43,7 @@ export const itemFieldsSchema = z.object({
   missingNote: optionalText({ ...ITEM_LIMITS.missingNote, multiline: true }),
   description: text({ ...ITEM_LIMITS.description, multiline: true }),
   status: z.enum(['swappable', 'kept']),
+  ...itemDetailsSchema.shape,
 });
 
 const { shape } = itemFieldsSchema;
@@ -56,6 +58,13 @@ export const itemInputSchema = itemFieldsSchema
     missingNote: shape.missingNote.default(null),
     description: shape.description.default(''),
     status: shape.status.default('kept'),
+    brand: shape.brand.default(null),
+    setNumber: shape.setNumber.default(null),
+    barcode: shape.barcode.default(null),
+    gameLanguage: shape.gameLanguage.default(null),
+    smokeFree: shape.smokeFree.default(false),
+    petFree: shape.petFree.default(false),
+    delivery: shape.delivery.default(null),
   })
   .refine((item) => item.category === 'board_game' || item.pieceCount !== null, {
     ...rule('required', 'pieceCount'),
@@ -66,6 +75,17 @@ export const itemInputSchema = itemFieldsSchema
     when: whenObject,
   });
 export type ItemInput = z.output<typeof itemInputSchema>;
+
+/** An imported or received item that still lacks something which the editor asks for. */
+export function isDraft(item: {
+  photos: unknown[];
+  category: Category;
+  pieceCount: number | null;
+  condition: Condition | null;
+}): boolean {
+  const lacksPieces = item.pieceCount === null && item.category !== 'board_game';
+  return item.photos.length === 0 || item.condition === null || lacksPieces;
+}
 
 const RELIST_INTERVAL = 7 * DAY;
 

@@ -1,1 +1,71 @@
-export async function up(): Promise<void> {}
+import { foldedWords } from '@puzzle-swap/domain/core';
+import { type Kysely, sql } from 'kysely';
+import { COUNTER, createIndex, createTable, FLAG, isPostgres, TEXT, TIME } from './schema.ts';
+
+const BATCH = 500;
+
+async function addColumns(db: Kysely<unknown>, columns: Record<string, string>): Promise<void> {
+  const text = isPostgres(db) ? 'text collate "C"' : 'text';
+  for (const [name, type] of Object.entries(columns)) {
+    const definition = sql.raw(type.replace(/^text\b/, text));
+    await sql`alter table items add column ${sql.id(name)} ${definition}`.execute(db);
+  }
+}
+
+interface StoredItem {
+  id: string;
+  title: string;
+  status: string;
+  listedAt: number | null;
+}
+
+/** Until now an item had no brand or set number, so its words are those of its title. */
+async function indexTitles(db: Kysely<unknown>, items: StoredItem[]): Promise<void> {
+  const listings = [];
+  for (const { id, title, status, listedAt } of items) {
+    const words = [...new Set(foldedWords(title))];
+    await sql`update items set words = ${` ${words.join(' ')}`} where id = ${id}`.execute(db);
+    if (status === 'swappable')
+      listings.push(...words.map((word) => sql`(${word}, ${sql.lit(listedAt)}, ${id})`));
+  }
+  if (listings.length === 0) return;
+  await sql`insert into "listingWords" (word, "listedAt", "itemId")
+    values ${sql.join(listings)}`.execute(db);
+}
+
+async function indexStoredItems(db: Kysely<unknown>): Promise<void> {
+  for (let after: string | undefined = ''; after !== undefined; ) {
+    const { rows }: { rows: StoredItem[] } = await sql<StoredItem>`
+      select id, title, status, "listedAt" from items
+      where id > ${after} order by id limit ${BATCH}`.execute(db);
+    await indexTitles(db, rows);
+    after = rows.at(-1)?.id;
+  }
+}
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  await addColumns(db, {
+    brand: 'text',
+    setNumber: 'text',
+    barcode: 'text',
+    gameLanguage: 'text',
+    smokeFree: FLAG,
+    petFree: FLAG,
+    delivery: 'text',
+    words: "text not null default ''",
+    brandWords: "text not null default ''",
+    earlierHomes: COUNTER,
+    earlierComplete: COUNTER,
+  });
+  for (const code of ['barcode', 'setNumber']) {
+    await createIndex(db, 'items', code, [code, 'listedAt'], { where: `"${code}" is not null` });
+  }
+
+  await createTable(db, 'listingWords', ['word', 'listedAt', 'itemId'], {
+    word: TEXT,
+    listedAt: TIME,
+    itemId: 'text not null references items (id) on delete cascade',
+  });
+  await createIndex(db, 'listingWords', 'item', ['itemId']);
+  await indexStoredItems(db);
+}

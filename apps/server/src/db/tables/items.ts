@@ -1,4 +1,11 @@
-import type { Category, Condition, ItemStatus } from '@puzzle-swap/domain/items';
+import type {
+  Category,
+  Condition,
+  Delivery,
+  GameLanguage,
+  ItemStatus,
+} from '@puzzle-swap/domain/items';
+import type { Generated } from 'kysely';
 import type { Flag, PlaceColumns, Time } from './common.ts';
 
 export interface ItemTables {
@@ -11,6 +18,19 @@ export interface ItemTables {
     condition: Condition | null;
     missingNote: string | null;
     description: string;
+    brand: string | null;
+    setNumber: string | null;
+    barcode: string | null;
+    gameLanguage: GameLanguage | null;
+    smokeFree: Generated<Flag>;
+    petFree: Generated<Flag>;
+    delivery: Delivery | null;
+    /** The folded words of the title, brand and set number, each after a space. */
+    words: Generated<string>;
+    brandWords: Generated<string>;
+    /** The homes before this one, and how many of them found the copy complete. */
+    earlierHomes: Generated<number>;
+    earlierComplete: Generated<number>;
     /** The first photo, copied here so that a card is one row. */
     coverId: string | null;
     status: ItemStatus;
@@ -20,4 +40,6 @@ export interface ItemTables {
     createdAt: Time;
     updatedAt: Time;
   };
+  /** The search index: a row for each word of each swappable item. */
+  listingWords: { word: string; listedAt: Time; itemId: string };
 }

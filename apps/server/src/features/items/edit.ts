@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { errors, invalidInput, validate } from '@puzzle-swap/domain/core';
 import { type ItemInput, isEditable, itemErrors, itemInputSchema } from '@puzzle-swap/domain/items';
-import type { Db, Row } from '../../db/tables/index.ts';
+import { type Db, flag, type Row } from '../../db/tables/index.ts';
 import type { Write } from '../../kernel/context.ts';
 import { newId } from '../../platform/ids.ts';
 import type { User } from '../members/queries.ts';
@@ -9,6 +9,8 @@ import { assertOwnUploads, attachedPhotoIds, setAttachments } from '../photos/at
 import { itemChanged, itemListed, itemWithdrawn } from './events.ts';
 import { ownerColumns } from './owner.ts';
 import { setItemStatus } from './status.ts';
+import { detailsOf } from './views.ts';
+import { indexListing, wordColumns } from './words.ts';
 
 function getOwnItem(db: Db, ownerId: string, id: string): Promise<Row<'items'>> {
   return db
@@ -22,6 +24,10 @@ function getOwnItem(db: Db, ownerId: string, id: string): Promise<Row<'items'>> 
 function contentColumns({ photos, status: _, ...content }: ItemInput) {
   return {
     ...content,
+    ...wordColumns(content),
+    smokeFree: flag(content.smokeFree),
+    petFree: flag(content.petFree),
+    gameLanguage: content.category === 'board_game' ? content.gameLanguage : null,
     missingNote: content.condition === 'missing_pieces' ? content.missingNote : null,
     coverId: photos[0]?.publicId ?? null,
   };
@@ -57,6 +63,7 @@ export async function createItem(write: Write, owner: User, input: ItemInput): P
     })
     .returningAll()
     .executeTakeFirstOrThrow();
+  await indexListing(write.db, item);
   if (listed) await write.emit(itemListed, { item });
   return id;
 }
@@ -71,7 +78,12 @@ export async function updateItem(
   if (before.status === 'hidden') throw itemErrors.item_hidden();
   if (!isEditable(before.status)) throw itemErrors.item_frozen();
   const photos = (await attachedPhotoIds(write.db, id)).map((publicId) => ({ publicId }));
-  const { value: input, fields } = validate(itemInputSchema, { ...before, photos, ...changes });
+  const { value: input, fields } = validate(itemInputSchema, {
+    ...before,
+    ...detailsOf(before),
+    photos,
+    ...changes,
+  });
   if (fields) throw invalidInput(fields);
 
   const columns = contentColumns(input);
@@ -83,16 +95,20 @@ export async function updateItem(
       .set({ ...columns, updatedAt: write.now })
       .where('id', '=', id)
       .execute();
+    await indexListing(write.db, item);
     if (before.status === 'swappable' && input.status === 'swappable')
       await write.emit(itemChanged, { item });
   }
   await setItemStatus(write, [id], input.status);
 }
 
-export async function deleteItem(write: Write, owner: User, id: string): Promise<void> {
-  const item = await getOwnItem(write.db, owner.id, id);
+export async function removeItem(write: Write, item: Row<'items'>): Promise<void> {
   if (item.status === 'in_swap') throw itemErrors.item_frozen();
   if (item.status === 'swappable') await write.emit(itemWithdrawn, { item });
-  await setAttachments(write, id, [], 'public');
-  await write.db.deleteFrom('items').where('id', '=', id).execute();
+  await setAttachments(write, item.id, [], 'public');
+  await write.db.deleteFrom('items').where('id', '=', item.id).execute();
+}
+
+export async function deleteItem(write: Write, owner: User, id: string): Promise<void> {
+  await removeItem(write, await getOwnItem(write.db, owner.id, id));
 }

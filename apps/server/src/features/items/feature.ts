@@ -3,8 +3,10 @@ import { command } from '../../http/command.ts';
 import { route } from '../../http/route.ts';
 import { type Feature, on } from '../../kernel/feature.ts';
 import { memberPresenceChanged } from '../members/events.ts';
-import { boxCounts, boxPage } from './box.ts';
+import { boxCounts, boxPage, draftPage } from './box.ts';
+import { changeMany, unchangedIds } from './bulk.ts';
 import { createItem, deleteItem, updateItem } from './edit.ts';
+import { lookUp } from './look-up.ts';
 import { followOwner } from './owner.ts';
 import { listedByMember, tablePage } from './table.ts';
 import { itemView } from './views.ts';
@@ -23,7 +25,25 @@ export const items: Feature = {
 
     route(itemsApi.boxCounts, {
       access: 'member',
-      handle: ({ db }, { member }) => boxCounts(db, member.id),
+      handle: ({ db }, { member, query }) => boxCounts(db, member.id, query.q),
+    }),
+
+    route(itemsApi.drafts, {
+      access: 'member',
+      handle: (context, { member, query }) => draftPage(context, member, query.cursor),
+    }),
+
+    route(itemsApi.lookUp, {
+      access: 'member',
+      handle: (context, { member, query }) => lookUp(context, member, query.code),
+    }),
+
+    command(itemsApi.bulk, {
+      access: 'member',
+      run: (write, { member, body }) => changeMany(write, member.id, body),
+      reply: async ({ db }, { member, body }) => ({
+        skippedIds: await unchangedIds(db, member.id, body),
+      }),
     }),
 
     route(itemsApi.ofMember, {

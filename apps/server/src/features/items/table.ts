@@ -1,38 +1,16 @@
 import type { Page } from '@puzzle-swap/domain/core';
 import type { ItemCard, TableFilters } from '@puzzle-swap/domain/items';
-import {
-  cellCentre,
-  closenessAt,
-  NEAR_KM,
-  nearTiles,
-  type Point,
-} from '@puzzle-swap/domain/places';
-import { type SqlBool, sql } from 'kysely';
+import { cellCentre, nearTiles } from '@puzzle-swap/domain/places';
+import { sql } from 'kysely';
 import { mapPage, newestFirst, toPage } from '../../db/paging.ts';
 import type { Db } from '../../db/tables/index.ts';
 import type { Read } from '../../kernel/context.ts';
 import { getVisibleUser, type User } from '../members/queries.ts';
+import { matchingItems, type Viewer } from './matching.ts';
 import { CARD_COLUMNS, itemCard } from './views.ts';
 import { visibleTo } from './visibility.ts';
 
-function matching(
-  db: Db,
-  viewer: User,
-  { category, condition, minPieces, maxPieces }: TableFilters,
-) {
-  let query = db.selectFrom('items').where(visibleTo(viewer.id)).where('ownerId', '<>', viewer.id);
-  if (category?.length) query = query.where('category', 'in', category);
-  if (condition?.length) query = query.where('condition', 'in', condition);
-  if (minPieces) query = query.where('pieceCount', '>=', minPieces);
-  if (maxPieces) query = query.where('pieceCount', '<=', maxPieces);
-  return query;
-}
-
-type ItemQuery = ReturnType<typeof matching>;
-
-function isNear({ x, y, z }: Point) {
-  return sql<SqlBool>`x * ${x} + y * ${y} + z * ${z} > ${closenessAt(NEAR_KM)}`;
-}
+type ItemQuery = ReturnType<typeof matchingItems>;
 
 /** Takes a page from each tile's index, so the cost does not grow with the number of neighbours. */
 function nearby(
@@ -42,10 +20,7 @@ function nearby(
   cursor: string | undefined,
 ): ItemQuery {
   const pages = nearTiles(cellCentre(viewer.geohash5)).map((tile) => {
-    const inTile = candidates
-      .select(['listedAt', 'id'])
-      .where('tile', '=', tile)
-      .where(isNear(viewer));
+    const inTile = candidates.select(['listedAt', 'id']).where('tile', '=', tile);
     return sql`select * from ${newestFirst(inTile, ['listedAt', 'id'], cursor).as('page')}`;
   });
   const merged = sql<{ listedAt: number; id: string }>`(${sql.join(pages, sql` union all `)})`;
@@ -75,10 +50,20 @@ async function cardPage(
 }
 
 export function tablePage(read: Read, viewer: User, query: TableFilters & { cursor?: string }) {
-  const candidates = matching(read.db, viewer, query);
+  const candidates = matchingItems(read.db, viewer, query);
   return query.scope === 'near'
     ? cardPage(read, viewer, nearby(read.db, candidates, viewer, query.cursor))
     : cardPage(read, viewer, candidates, query.cursor);
+}
+
+/** The newest listings that `matchingItems` accepts. */
+export function newestMatches(db: Db, viewer: Viewer, filters: TableFilters, limit: number) {
+  return matchingItems(db, viewer, filters)
+    .select(['id', 'ownerId'])
+    .orderBy('listedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit)
+    .execute();
 }
 
 export async function listedByMember(read: Read, viewer: User, ownerId: string, cursor?: string) {

@@ -1,5 +1,5 @@
 import { errors, toTimestamp } from '@puzzle-swap/domain/core';
-import type { Item, ItemCard } from '@puzzle-swap/domain/items';
+import type { Item, ItemCard, ItemDetails } from '@puzzle-swap/domain/items';
 import { distanceBand, type Point } from '@puzzle-swap/domain/places';
 import type { Row } from '../../db/tables/index.ts';
 import type { Read } from '../../kernel/context.ts';
@@ -46,6 +46,18 @@ export function itemCard(read: Read, item: CardRow, viewer: Point): ItemCard {
   };
 }
 
+export function detailsOf(item: Row<'items'>): ItemDetails {
+  const { brand, setNumber, barcode, gameLanguage, delivery } = item;
+  const home = { smokeFree: item.smokeFree === 1, petFree: item.petFree === 1 };
+  return { brand, setNumber, barcode, gameLanguage, ...home, delivery };
+}
+
+/** Nobody has counted the pieces of a sealed box, so its holder is not among those who checked. */
+export function historyOf({ earlierHomes, earlierComplete, condition }: Row<'items'>) {
+  const checked = condition === 'like_new' || condition === 'complete_used';
+  return { homes: earlierHomes + 1, foundComplete: earlierComplete + Number(checked) };
+}
+
 export async function itemView(read: Read, viewer: User, id: string): Promise<Item> {
   const item = await read.db
     .selectFrom('items')
@@ -62,6 +74,8 @@ export async function itemView(read: Read, viewer: User, id: string): Promise<It
     photos: photoIds.map((publicId) => itemPhoto(read, item, publicId)),
     missingNote: item.missingNote,
     description: item.description,
+    ...detailsOf(item),
+    ...historyOf(item),
     owner: memberCard(owner),
     listedAt: toTimestamp(item.listedAt),
     createdAt: toTimestamp(item.createdAt),

@@ -1,0 +1,26 @@
+import { foldedWords, text } from '../core/index.ts';
+
+/*
+ * An item answers a search when each word of the search starts some word of the item's title,
+ * brand or set number, whatever the case and accents.
+ */
+
+export const SEARCH_LIMITS = { max: 100, words: 8 };
+export const searchSchema = text(SEARCH_LIMITS);
+
+/** Longest first, and without a word that another already implies. */
+export function queryWords(search: string): string[] {
+  const words = [...new Set(foldedWords(search))];
+  return words
+    .filter((word) => !words.some((other) => other !== word && other.startsWith(word)))
+    .sort((a, b) => b.length - a.length)
+    .slice(0, SEARCH_LIMITS.words);
+}
+
+export function itemWords(item: {
+  title: string;
+  brand: string | null;
+  setNumber: string | null;
+}): string[] {
+  return [...new Set(foldedWords([item.title, item.brand, item.setNumber].join(' ')))];
+}
