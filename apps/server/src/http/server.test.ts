@@ -16,7 +16,7 @@ test('a form reaches a route without a body, and no other', async ({ community }
     post('/json', z.object({ name: z.string() })),
   ]);
   onTestFinished(() => app.close());
-  const url = await app.listen({ host: '127.0.0.1' });
+  const url = await app.listen({ port: 0, host: '127.0.0.1' });
   const statusOf = async (path, body) => (await fetch(url + path, { method: 'POST', body })).status;
 
   const encoded = new URLSearchParams({ 'List-Unsubscribe': 'One-Click' });
