@@ -4,7 +4,7 @@ import { exportApp } from './expo.ts';
 
 const PLATFORMS = ['ios', 'android'];
 
-exportApp(PLATFORMS, resolve('dist/phone'));
+await exportApp(PLATFORMS, resolve('dist/phone'));
 for (const platform of PLATFORMS) {
   const [bundle] = globSync(`dist/phone/_expo/static/js/${platform}/entry-*.js`);
   if (!bundle) throw new Error(`No ${platform} bundle was made`);

@@ -1,7 +1,8 @@
 import { execSync } from 'node:child_process';
+import { writeServiceWorker } from './service-worker.ts';
 
 /** Needs no platform SDK. Bytecode is left to the store build: Hermes has no compiler for Arm Linux. */
-export function exportApp(platforms: string[], folder: string): void {
+export async function exportApp(platforms: string[], folder: string): Promise<void> {
   const options = platforms.map((platform) => `--platform ${platform}`).join(' ');
   execSync(`expo export ${options} --no-bytecode --output-dir "${folder}"`, {
     cwd: 'apps/mobile',
@@ -13,4 +14,5 @@ export function exportApp(platforms: string[], folder: string): void {
       WEB_BASE_URL: platforms.includes('web') ? '/app' : '',
     },
   });
+  if (platforms.includes('web')) await writeServiceWorker(folder);
 }

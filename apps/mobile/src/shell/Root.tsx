@@ -12,6 +12,7 @@ import { restoreSession, useSession } from '@/platform/session';
 import { ToastHost } from '@/ui/Toast';
 import { fonts } from '@/ui/theme';
 import { OfflineBanner } from './OfflineBanner';
+import { UpdateBanner } from './UpdateBanner';
 
 followDevice();
 
@@ -32,6 +33,7 @@ export function Root() {
     <AccountProvider key={me?.id} me={me}>
       <StatusBar style="auto" />
       <OfflineBanner />
+      <UpdateBanner />
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={me?.profileComplete === true}>
           <Stack.Screen name="(member)" />

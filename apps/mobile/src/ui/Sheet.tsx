@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,16 +12,20 @@ import { makeStyles, radius, space, useIsWide } from './theme';
 interface SheetProps {
   title: string;
   onClose(): void;
+  /** Something has been typed: ask before closing. */
+  dirty?: boolean;
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** Rises from the bottom on a phone, and is a dialog on a wide screen. Render it to open it. */
-export function Sheet({ title, onClose, footer, children }: SheetProps) {
+export function Sheet({ title, onClose, dirty, footer, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
+  const [asking, setAsking] = useState(false);
+  const dismiss = dirty ? () => setAsking(true) : onClose;
   return (
     <Modal
       transparent
@@ -29,7 +33,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={dismiss}
     >
       <KeyboardAvoidingView
         behavior="padding"
@@ -39,12 +43,12 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
           aria-hidden
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={dismiss}
         />
         <View style={[styles.sheet, wide ? styles.dialog : { paddingBottom: insets.bottom }]}>
           <Row justify="space-between" style={styles.header}>
             <Text variant="heading">{title}</Text>
-            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+            <IconButton icon={X} label={t('common.close')} onPress={dismiss} />
           </Row>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
@@ -52,6 +56,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
+      {asking && <ConfirmDiscard onDiscard={onClose} onKeep={() => setAsking(false)} />}
     </Modal>
   );
 }
@@ -96,6 +101,21 @@ export function Confirm({
       <Text>{message}</Text>
       <ErrorText>{error}</ErrorText>
     </Sheet>
+  );
+}
+
+export function ConfirmDiscard({ onDiscard, onKeep }: { onDiscard(): void; onKeep(): void }) {
+  const { t } = useTranslation();
+  return (
+    <Confirm
+      danger
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.keep')}
+      onConfirm={onDiscard}
+      onClose={onKeep}
+    />
   );
 }
 

@@ -1,5 +1,5 @@
 import { type FieldErrors, isApiError, validate } from '@puzzle-swap/domain/core';
-import { useForm, useStore } from '@tanstack/react-form';
+import { evaluate, useForm, useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 import type { z } from 'zod';
 import { useErrorText, useFieldErrorText } from '@/i18n/errors';
@@ -60,6 +60,8 @@ export function useSchemaForm<Values extends object, S extends z.ZodType>(
     errorOf,
     submit: () => void (form.state.isSubmitting || form.handleSubmit()),
     isSubmitting,
+    /** Whether leaving now would lose something. */
+    isDirty: !evaluate(values, defaultValues),
     hasFieldErrors: Object.keys(own).length > 0 || blamesAField,
     /** A failure that belongs to no field, to show beside the submit button. */
     failure: refused && !blamesAField ? errorText(refused.error) : undefined,

@@ -12,6 +12,12 @@ export const common = {
   offline: 'Offline: showing what was last loaded',
   needsNetwork: 'This needs a connection.',
   notLoadedOffline: 'You are offline. This will load when you are back online.',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you have entered here will be lost.',
+    confirm: 'Discard',
+    keep: 'Keep editing',
+  },
   tabs: { table: 'Table', box: 'Box', wishes: 'Wishes', swaps: 'Swaps', profile: 'Profile' },
   errors: {
     network: 'The server cannot be reached. Check your connection and try again.',

@@ -1,1 +1,4 @@
-export const phone = { errors: {} };
+export const phone = {
+  newVersion: 'A new version is ready. Tap to reload.',
+  errors: {},
+};

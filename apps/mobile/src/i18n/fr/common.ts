@@ -12,6 +12,12 @@ export const common: typeof english = {
   offline: 'Hors ligne : dernier contenu chargé',
   needsNetwork: 'Une connexion est nécessaire.',
   notLoadedOffline: 'Vous êtes hors ligne. Le contenu s’affichera au retour de la connexion.',
+  discard: {
+    title: 'Abandonner vos modifications ?',
+    message: 'Ce que vous avez saisi ici sera perdu.',
+    confirm: 'Abandonner',
+    keep: 'Continuer la saisie',
+  },
   tabs: { table: 'Table', box: 'Boîte', wishes: 'Envies', swaps: 'Échanges', profile: 'Profil' },
   errors: {
     network: 'Le serveur est injoignable. Vérifiez votre connexion et réessayez.',

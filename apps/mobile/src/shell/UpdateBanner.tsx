@@ -1,0 +1,4 @@
+/** Phones get new versions from their store. */
+export function UpdateBanner() {
+  return null;
+}
