@@ -20,7 +20,7 @@ module.exports = {
     ),
     forbid(
       'plumbing-knows-no-feature',
-      { path: '^apps/[^/]+/src/(db|http|kernel|platform|ui)/' },
+      { path: '^apps/[^/]+/src/(backup|db|http|kernel|platform|ui)/' },
       { path: '/src/features/|^@/features/' },
     ),
     ...order

@@ -1,19 +1,36 @@
+import { randomInt } from 'node:crypto';
 import { defineConfig } from 'vitest/config';
 
-const server = { include: ['apps/server/**/*.test.ts'], testTimeout: 60_000, hookTimeout: 60_000 };
+const MINUTE = 60_000;
 
-export default defineConfig({
-  test: {
-    projects: [
-      { test: { name: 'domain', include: ['packages/**/*.test.ts'] } },
-      { test: { ...server, name: 'sqlite' } },
-      {
-        test: {
-          ...server,
-          name: 'postgres',
-          globalSetup: 'apps/server/src/testing/postgres-setup.ts',
-        },
-      },
-    ],
-  },
+/** Chosen with `--mode`. A soak runs the proofs for longer, and from a new seed. */
+const SUITES = {
+  test: { include: ['**/*.test.ts'], exclude: ['**/*.slow.test.ts'], testTimeout: 2 * MINUTE },
+  slow: { include: ['**/*.slow.test.ts'], testTimeout: 15 * MINUTE },
+  soak: { include: ['src/proofs/*.test.ts'], testTimeout: 120 * MINUTE },
+};
+
+export default defineConfig(({ mode }) => {
+  const isSoak = mode === 'soak';
+  const seed = Number(process.env.SEED ?? (isSoak ? randomInt(2 ** 31) : 1));
+  if (isSoak) console.log(`To repeat this run, set SEED=${seed}`);
+
+  const server = {
+    ...SUITES[mode as keyof typeof SUITES],
+    dir: 'apps/server',
+    hookTimeout: MINUTE,
+    provide: { seed, effort: isSoak ? 20 : 1 },
+  };
+  const postgresSetup = 'apps/server/src/testing/postgres-setup.ts';
+  return {
+    test: {
+      projects: [
+        ...(mode === 'test'
+          ? [{ test: { name: 'domain', include: ['packages/**/*.test.ts'] } }]
+          : []),
+        { test: { ...server, name: 'sqlite' } },
+        { test: { ...server, name: 'postgres', globalSetup: postgresSetup } },
+      ],
+    },
+  };
 });

@@ -1,7 +1,9 @@
 import { createHash } from 'node:crypto';
 import { existsSync, globSync, mkdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
-import { CITIES_FILE, WEB_APP_DIR } from '../apps/server/src/platform/paths.ts';
+import { CITIES_FILE, SERVER_DIR, WEB_APP_DIR } from '../apps/server/src/platform/paths.ts';
+import { buildServer } from './build-server.ts';
 import { exportApp } from './expo.ts';
+import { precompress } from './precompress.ts';
 
 interface Target {
   sources: string[];
@@ -18,12 +20,21 @@ const TARGETS: Record<string, Target> = {
   web: {
     sources: [
       'package-lock.json',
+      'scripts/{expo,precompress}.ts',
       'apps/mobile/*.*',
       'apps/mobile/{src,assets,public}/**',
       'packages/*/src/**',
     ],
     output: WEB_APP_DIR,
-    build: () => exportApp(['web'], WEB_APP_DIR),
+    async build() {
+      await exportApp(['web'], WEB_APP_DIR);
+      await precompress(WEB_APP_DIR);
+    },
+  },
+  server: {
+    sources: ['package.json', 'scripts/build-server.ts', '{apps/server,packages/*}/src/**'],
+    output: SERVER_DIR,
+    build: () => buildServer(SERVER_DIR),
   },
 };
 
@@ -42,7 +53,7 @@ for (const [name, { sources, output, build }] of Object.entries(TARGETS)) {
   if (wanted.length > 0 && !wanted.includes(name)) continue;
   const [stamp, current] = [`dist/${name}.stamp`, fingerprint(sources)];
   if (existsSync(output) && existsSync(stamp) && readFileSync(stamp, 'utf8') === current) continue;
-  console.log(`Building ${name}…`);
+  console.error(`Building ${name}…`);
   await build();
   writeFileSync(stamp, current);
 }

@@ -4,18 +4,17 @@ import { findChromium, findInitdb, provide } from './programs.ts';
 const hasPostgres = provide(findInitdb, 'postgresql');
 const hasChromium = provide(findChromium, 'chromium');
 
-const steps = [
-  'npm run --silent lint',
-  'npm run --silent types',
-  'npm run --silent imports',
-  `npm run --silent test:server${hasPostgres ? '' : ' -- --project domain --project sqlite'}`,
-  ...(hasChromium ? ['npm run --silent test:e2e'] : []),
-];
-const failed = steps.filter(
-  (step) => spawnSync(step, { shell: true, stdio: 'inherit' }).status !== 0,
+const databases = hasPostgres ? '' : '--project !postgres';
+const inBrowser = (step: string) => (hasChromium ? [step] : []);
+
+const QUICK = ['lint', 'types', 'imports', `test:server -- ${databases}`, ...inBrowser('test:e2e')];
+const SLOW = ['build:phone', `test:server -- --mode slow ${databases}`];
+
+const failed = (process.argv[2] === 'slow' ? SLOW : QUICK).filter(
+  (step) => spawnSync(`npm run --silent ${step}`, { shell: true, stdio: 'inherit' }).status !== 0,
 );
 
-for (const step of failed) console.error(`Failed: ${step}`);
+for (const step of failed) console.error(`Failed: npm run ${step}`);
 if (!hasPostgres)
   console.error('PostgreSQL was not found, so the server was tested on SQLite only.');
 if (!hasChromium)

@@ -1,8 +1,11 @@
 import type { Config } from './config.ts';
 import { features } from './features/index.ts';
 import { createHttpServer } from './http/server.ts';
+import { stopServing } from './http/stop.ts';
+import { rememberSecret } from './kernel/known-secret.ts';
 import { type OpenContext, openContext } from './kernel/open-context.ts';
 import { type Clock, systemClock } from './platform/clock.ts';
+import { usingSetting } from './platform/host-error.ts';
 
 export const routes = features.flatMap((feature) => feature.routes ?? []);
 const listeners = features.flatMap((feature) => feature.listeners ?? []);
@@ -32,15 +35,23 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-export async function startServer(config: Config, clock?: Clock): Promise<RunningServer> {
+export async function startServer(
+  config: Config,
+  clock?: Clock,
+  { newSecret = false } = {},
+): Promise<RunningServer> {
   const context = await openCommunity(config, clock);
+  await rememberSecret(context.db, context.secret, { isNew: newSecret });
   const http = await createHttpServer(context, routes);
-  const url = await http.listen({ port: config.PORT, host: config.HOST });
+  await http.ready();
+  const url = await usingSetting('HOST and PORT', () =>
+    http.listen({ port: config.PORT, host: config.HOST }),
+  );
   return {
     url,
     context,
     async close() {
-      await http.close();
+      await stopServing(http);
       await context.close();
     },
   };

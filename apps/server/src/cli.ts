@@ -1,44 +1,25 @@
-import { HOUR } from '@puzzle-swap/domain/core';
 import { program } from 'commander';
-import { openCommunity, runJobs, startServer } from './app.ts';
+import manifest from '../../../package.json' with { type: 'json' };
+import { addDataCommands } from './commands/data.ts';
 import { addMemberCommands } from './commands/members.ts';
-import { readConfig, SettingsError } from './config.ts';
+import { addServeCommands } from './commands/serve.ts';
+import { SETTINGS } from './config.ts';
+import { HostError } from './platform/host-error.ts';
 
-program.name('puzzle-swap').description('Host a Puzzle Swap community');
-
-program
-  .command('serve')
-  .description('serve the API and the web app')
-  .action(async () => {
-    const server = await startServer(readConfig(process.env));
-    console.log(`Puzzle Swap is at ${server.url}/app/`);
-
-    // Run at start too, to catch up after downtime.
-    let upkeep = runJobs(server.context);
-    const timer = setInterval(() => {
-      upkeep = upkeep.then(() => runJobs(server.context));
-    }, HOUR);
-
-    async function stop(): Promise<void> {
-      clearInterval(timer);
-      await upkeep;
-      await server.close();
-    }
-    for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, stop);
-  });
+const settings = [...SETTINGS].map(([name, meaning]) => `  ${name.padEnd(19)}${meaning}`);
 
 program
-  .command('jobs')
-  .description('expire requests, erase deleted accounts and sweep unused photos')
-  .action(async () => {
-    const context = await openCommunity(readConfig(process.env));
-    const failed = await runJobs(context).finally(context.close);
-    if (failed.length > 0) program.error(`Failed: ${failed.join(', ')}`);
-  });
+  .name('puzzle-swap')
+  .description('Host a Puzzle Swap community')
+  .version(manifest.version)
+  .addHelpText('after', `\nSettings, from the environment:\n${settings.join('\n')}`);
 
+addServeCommands(program);
 addMemberCommands(program);
+addDataCommands(program);
 
 await program.parseAsync().catch((error) => {
-  if (error instanceof SettingsError) program.error(error.message);
+  // The system's own errors, such as a full disk, say enough without a stack.
+  if (error instanceof HostError || 'syscall' in error) program.error(error.message);
   throw error;
 });

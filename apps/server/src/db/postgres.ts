@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
-import { errors } from '@puzzle-swap/domain/core';
+import { errors, SECOND } from '@puzzle-swap/domain/core';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Database } from './database.ts';
@@ -11,6 +11,8 @@ const MAX_ATTEMPTS = 25;
 const RETRY_LOCK = 1;
 // Each one costs memory in every connection.
 const MAX_PREPARED = 500;
+
+export const CONNECT_TIMEOUT = 10 * SECOND;
 
 // Times and counts are bigints, and all fit in a number.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -59,12 +61,18 @@ function prepareReads(client: pg.PoolClient): void {
     query({ name: statementName(text), text, values })) as typeof query;
 }
 
-export function openPostgres(url: string, onIdleError: (error: Error) => void): Database {
-  const pool = new pg.Pool({ connectionString: url });
-  pool.on('error', onIdleError);
+export function openPostgres(url: string, onConnectionLost: (error: Error) => void): Database {
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: CONNECT_TIMEOUT,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECT_TIMEOUT,
+  });
+  // An error that nothing listens to ends the process. One loss raises several, and is told once.
+  const ignore = () => {};
+  pool.on('error', ignore);
   pool.on('connect', (client) => {
-    // Without a listener, losing a connection that is in use would end the process.
-    client.on('error', onIdleError);
+    client.on('error', ignore).once('error', onConnectionLost);
     prepareReads(client);
   });
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });

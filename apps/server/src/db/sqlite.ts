@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -25,10 +26,22 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
-export function openSqlite(path: string): Database {
+/** Of two servers that start together on a new file, SQLite refuses one instead of making it wait. */
+async function switchToWal(file: Sqlite.Database, attemptsLeft = 50): Promise<void> {
+  try {
+    file.pragma('journal_mode = WAL');
+  } catch (error) {
+    const isBusy = error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY';
+    if (!isBusy || attemptsLeft === 0) throw error;
+    await setTimeout(20);
+    await switchToWal(file, attemptsLeft - 1);
+  }
+}
+
+export async function openSqlite(path: string): Promise<Database> {
   // The timeout lets a command write while the server runs.
   const file = new Sqlite(path, { timeout: 10_000 });
-  file.pragma('journal_mode = WAL');
+  await switchToWal(file);
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
   file.pragma('secure_delete = ON');

@@ -11,7 +11,7 @@ import type { Channel } from '../platform/hub.ts';
 export type Caller = Row<'users'> & { sessionId: string };
 
 /** Keyed by member. Their open sockets check again that they are still allowed. */
-export const accessChanged: Channel<null> = { name: 'access' };
+export const accessChanged: Channel<null> = { name: 'access', afterGap: null };
 
 export function bearerToken(request: FastifyRequest): string {
   return /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';

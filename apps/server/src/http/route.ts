@@ -12,7 +12,13 @@ import { z } from 'zod';
 import type { Context } from '../kernel/context.ts';
 import type { Access, Route } from '../kernel/feature.ts';
 import { authenticate, bearerToken, type Caller } from './authenticate.ts';
-import { type RateLimit, READ_LIMIT, rateLimitOptions, WRITE_LIMIT } from './rate-limit.ts';
+import {
+  type RateLimit,
+  READ_LIMIT,
+  rateLimitOptions,
+  sharedLimitHooks,
+  WRITE_LIMIT,
+} from './rate-limit.ts';
 
 export interface UploadedFile {
   name: string;
@@ -32,7 +38,7 @@ export interface RouteRules<A extends Access> {
   fileLimit?: { bytes: number; refusal: (field: string) => ApiError };
 }
 
-/** An endpoint without a JSON reply returns nothing, or a file's content. */
+/** An endpoint without a JSON reply returns nothing, a file's content, a stream or a redirect. */
 type Result<E extends Endpoint> = E extends { reply: z.ZodType } ? Reply<E> : unknown;
 
 function schemaOf(endpoint: Endpoint, access: Access): FastifySchema {
@@ -84,6 +90,7 @@ export function route<E extends Endpoint, A extends Access>(
         if (access === 'guest') return;
         request.setDecorator('member', await authenticate(context, bearerToken(request), access));
       },
+      preValidation: sharedLimitHooks(context, access, rateLimit),
       async handler(request, response) {
         const { params, query, body } = request;
         const file = endpoint.upload && (await readFile(request, rules));
@@ -97,8 +104,10 @@ export function route<E extends Endpoint, A extends Access>(
           member: request.getDecorator('member'),
         };
         const result = await rules.handle(context, call as unknown as Call<E, A>);
+        // A reply is thenable, so returning `response.redirect(…)` waits here until it is sent.
+        if (response.sent) return response;
         return response.code(result === undefined ? 204 : (endpoint.status ?? 200)).send(result);
       },
     });
-  return { method, path, access, register };
+  return { method, path, access, schemas: endpoint, register };
 }

@@ -2,7 +2,7 @@ import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import websocket from '@fastify/websocket';
-import { errors, invalidInput, validate } from '@puzzle-swap/domain/core';
+import { errors, invalidInput, MINUTE, validate } from '@puzzle-swap/domain/core';
 import Fastify, { errorCodes, type FastifyInstance, type FastifyReply } from 'fastify';
 import helmet from 'helmet';
 import type { z } from 'zod';
@@ -10,10 +10,13 @@ import type { Context } from '../kernel/context.ts';
 import type { Route } from '../kernel/feature.ts';
 import { toApiError } from './errors.ts';
 import { serveOpenApi } from './openapi.ts';
+import { logRequests } from './request-log.ts';
+import { SOCKET_LIMITS } from './socket-limits.ts';
 import { serveWebApp } from './web-app.ts';
 
 const MAX_JSON_BYTES = 64 * 1024;
-const MAX_FRAME_BYTES = 4 * 1024;
+// Enough for the largest photo on a slow connection.
+const REQUEST_TIMEOUT = 5 * MINUTE;
 
 const CONTENT_SECURITY = {
   'img-src': ["'self'", 'data:', 'blob:'],
@@ -62,12 +65,19 @@ export async function createHttpServer(
     response.code(refusal.status).type('application/json').send(refusal.toJSON());
   }
 
-  const app = Fastify({ bodyLimit: MAX_JSON_BYTES, frameworkErrors: refuse });
+  const app = Fastify({
+    bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: REQUEST_TIMEOUT,
+    trustProxy: context.config.TRUST_PROXY,
+    frameworkErrors: refuse,
+    return503OnClosing: false,
+  });
   app.decorateRequest('member', null);
   app.setErrorHandler(refuse);
   app.setNotFoundHandler((request, response) => refuse(errors.not_found(), request, response));
   readJsonWithZod(app);
   ignoreForms(app);
+  logRequests(app, context);
 
   // Built once: Fastify's own plugin for helmet rebuilds it on every request.
   const secure = helmet({ contentSecurityPolicy: { directives: CONTENT_SECURITY } });
@@ -77,7 +87,7 @@ export async function createHttpServer(
   await app.register(rateLimit, { global: false });
   await app.register(cookie, { hook: false });
   await app.register(multipart);
-  await app.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } });
+  await app.register(websocket, { options: { maxPayload: SOCKET_LIMITS.frameBytes } });
   await serveOpenApi(app);
   await serveWebApp(app);
   for (const route of routes) route.register(app, context);

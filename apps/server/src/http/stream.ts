@@ -1,23 +1,15 @@
 import { once } from 'node:events';
-import { errors, invalidInput, SECOND, validate } from '@puzzle-swap/domain/core';
+import { errors, invalidInput, validate } from '@puzzle-swap/domain/core';
 import { STREAM_CLOSE_BASE } from '@puzzle-swap/domain/notifications';
 import type { WebSocket } from 'ws';
 import type { z } from 'zod';
 import type { Context } from '../kernel/context.ts';
 import type { Route } from '../kernel/feature.ts';
 import type { Channel } from '../platform/hub.ts';
-import {
-  accessChanged,
-  authenticate,
-  authorize,
-  bearerToken,
-  type Caller,
-} from './authenticate.ts';
+import { accessChanged, authorize, bearerToken, type Caller } from './authenticate.ts';
 import { toApiError } from './errors.ts';
 import { READ_LIMIT, rateLimitOptions } from './rate-limit.ts';
-
-const HELLO_TIMEOUT = 10 * SECOND;
-const MAX_UNSENT_BYTES = 1024 * 1024;
+import { createSocketCount, SOCKET_LIMITS, watchSocket } from './socket-limits.ts';
 
 interface StreamDefinition {
   path: string;
@@ -40,7 +32,7 @@ export interface Connection<S extends StreamDefinition, Frame> {
 
 /** Browsers cannot set headers on a socket, so the token may come as the first frame. */
 function firstFrame(socket: WebSocket): Promise<unknown> {
-  return once(socket, 'message', { signal: AbortSignal.timeout(HELLO_TIMEOUT) })
+  return once(socket, 'message', { signal: AbortSignal.timeout(SOCKET_LIMITS.helloTimeout) })
     .then(([data]) => JSON.parse(String(data)))
     .catch(() => {
       throw errors.unauthenticated();
@@ -54,8 +46,10 @@ export function stream<S extends StreamDefinition, Frame>(
 ): Route {
   const { path, params } = definition;
   const access = 'member';
+  const countSocket = createSocketCount();
 
   function serve(context: Context, socket: WebSocket, headerToken: string, given: unknown): void {
+    watchSocket(socket);
     let queue: Promise<unknown> = Promise.resolve();
     function enqueue(step: () => unknown): void {
       queue = queue
@@ -68,7 +62,7 @@ export function stream<S extends StreamDefinition, Frame>(
 
     function send(frame: Frame): void {
       // A reader this far behind can catch up from its cursor.
-      if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
+      if (socket.bufferedAmount > SOCKET_LIMITS.unsentBytes) socket.terminate();
       else socket.send(JSON.stringify(frame));
     }
 
@@ -84,8 +78,13 @@ export function stream<S extends StreamDefinition, Frame>(
       const greeting = headerToken ? { token: headerToken } : await firstFrame(socket);
       const { value: hello, fields } = validate(definition.hello, greeting);
       if (fields) throw invalidInput(fields);
-      const member = await authenticate(context, hello.token, access);
-      subscribe(accessChanged, member.id, () => authorize(context.db, member.sessionId, access));
+      const claims = context.accessTokens.read(hello.token);
+      if (!claims) throw errors.unauthenticated();
+      countSocket(claims.sub, socket);
+      // Listening comes first, or a sign-out during the check would leave the socket open.
+      const checkAccess = () => authorize(context.db, claims.sid, access);
+      subscribe(accessChanged, claims.sub, checkAccess);
+      const member = await checkAccess();
       await open(context, { member, params: given, hello, send, subscribe } as Connection<
         S,
         Frame
@@ -97,6 +96,7 @@ export function stream<S extends StreamDefinition, Frame>(
     method: 'WS',
     path,
     access,
+    schemas: { params },
     register: (app, context) =>
       app.get(
         path,

@@ -38,7 +38,7 @@ export interface Event<Payload> {
 export interface Write extends Read {
   now: number;
   emit<Payload>(event: Event<Payload>, payload: Payload): Promise<void>;
-  /** Sends a live signal once the transaction has committed. */
+  /** Sends a live signal, to every server, once the transaction has committed. */
   publish<Signal>(channel: Channel<Signal>, key: string, signal: Signal): void;
   /** Not awaited: a failure is logged and never reaches the caller. */
   afterCommit(effect: (context: Context) => unknown): void;

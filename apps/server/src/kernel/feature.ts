@@ -1,3 +1,4 @@
+import type { Endpoint } from '@puzzle-swap/domain/core';
 import type { FastifyInstance } from 'fastify';
 import type { Context, Event, Write } from './context.ts';
 
@@ -23,6 +24,8 @@ export interface Route {
   method: string;
   path: string;
   access: Access;
+  /** What it takes, from which the tests derive bad input. */
+  schemas: Pick<Endpoint, 'params' | 'query' | 'body' | 'upload'>;
   register(app: FastifyInstance, context: Context): void;
 }
 

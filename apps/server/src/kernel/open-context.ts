@@ -1,12 +1,14 @@
-import { mkdirSync } from 'node:fs';
-import { pino } from 'pino';
+import { accessSync, constants, mkdirSync } from 'node:fs';
 import type { Config } from '../config.ts';
 import { migrate } from '../db/migrate.ts';
 import { openDatabase } from '../db/open.ts';
+import { openRelay } from '../db/relay.ts';
 import { createAccessTokens } from '../platform/access-tokens.ts';
 import type { Clock } from '../platform/clock.ts';
 import { createFileStore } from '../platform/file-store.ts';
-import { createLocalHub } from '../platform/hub.ts';
+import { usingSetting } from '../platform/host-error.ts';
+import { createHub, type Delivery, topicOf } from '../platform/hub.ts';
+import { createLog } from '../platform/log.ts';
 import { createMailer } from '../platform/mailer.ts';
 import { openSecret } from '../platform/secret.ts';
 import type { Context, Write } from './context.ts';
@@ -25,11 +27,16 @@ export async function openContext(
   clock: Clock,
   listeners: Listener[],
 ): Promise<OpenContext> {
-  mkdirSync(config.DATA_DIR, { recursive: true, mode: 0o700 });
-  const log = pino({ level: config.LOG_LEVEL });
-  const secret = openSecret(config.DATA_DIR);
-  const database = openDatabase(config, (err) => log.warn({ err }, 'connection lost'));
-  await migrate(database.db);
+  const log = createLog(config);
+  const secret = await usingSetting('DATA_DIR', () => {
+    mkdirSync(config.DATA_DIR, { recursive: true, mode: 0o700 });
+    accessSync(config.DATA_DIR, constants.W_OK);
+    return openSecret(config.DATA_DIR);
+  });
+  const database = await openDatabase(config, (err) => log.warn({ err }, 'connection lost'));
+  await migrate(database.db, { onStart: (migration) => log.info({ migration }, 'migrating') });
+  const hub = createHub();
+  const relay = config.DATABASE_URL ? openRelay(config.DATABASE_URL, hub, log) : undefined;
   const listenersOf = Map.groupBy(listeners, (listener) => listener.event);
   const running = new Set<Promise<unknown>>();
 
@@ -46,13 +53,14 @@ export async function openContext(
     secret,
     log,
     db: database.db,
-    hub: createLocalHub(),
+    hub,
     files: createFileStore(config.DATA_DIR),
     sendMail: createMailer(config),
     accessTokens: createAccessTokens(secret, clock),
 
     async write(work) {
-      const { result, effects } = await database.transaction(async (db) => {
+      const { result, deliveries, effects } = await database.transaction(async (db) => {
+        const deliveries: Delivery[] = [];
         const effects: Effect[] = [];
         const write: Write = {
           config,
@@ -63,12 +71,14 @@ export async function openContext(
           async emit(event, payload) {
             for (const { handle } of listenersOf.get(event) ?? []) await handle(write, payload);
           },
-          publish: (channel, key, signal) =>
-            effects.push(({ hub }) => hub.publish(channel, key, signal)),
+          publish: (channel, key, signal) => deliveries.push([topicOf(channel, key), signal]),
           afterCommit: (effect) => effects.push(effect),
         };
-        return { result: await work(write), effects };
+        const result = await work(write);
+        if (deliveries.length > 0) await relay?.send(db, deliveries);
+        return { result, deliveries, effects };
       });
+      deliveries.forEach(hub.deliver);
       effects.forEach(start);
       return result;
     },
@@ -79,6 +89,7 @@ export async function openContext(
 
     async close() {
       await context.settle();
+      await relay?.close();
       await database.db.destroy();
     },
   };

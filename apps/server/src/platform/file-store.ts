@@ -10,29 +10,37 @@ export interface FileStore {
   remove(path: string): Promise<void>;
 }
 
-export async function syncFolder(path: string): Promise<void> {
+/** Flushes a file, or a folder's list of names, to the disk. */
+export async function syncPath(path: string): Promise<void> {
   // Windows cannot open a folder, and journals its entries anyway.
   if (process.platform === 'win32') return;
-  const folder = await open(path, 'r');
-  await folder.sync().finally(() => folder.close());
+  const handle = await open(path, 'r');
+  await handle.sync().finally(() => handle.close());
+}
+
+export function unlessMissing<T>(reading: Promise<T>): Promise<T | undefined> {
+  return reading.catch((error: NodeJS.ErrnoException) => {
+    if (error.code === 'ENOENT') return undefined;
+    throw error;
+  });
 }
 
 export function createFileStore(root: string): FileStore {
   return {
     async write(path, content) {
       const file = join(root, path);
-      const firstCreated = await mkdir(dirname(file), { recursive: true });
-      await writeFile(file, content, { flush: true });
-      const highest = dirname(firstCreated ?? file);
-      for (let folder = dirname(file); folder.length >= highest.length; folder = dirname(folder)) {
-        await syncFolder(folder);
+      await mkdir(dirname(file), { recursive: true });
+      await writeFile(file, content, { flush: true }).catch(async (error) => {
+        await rm(file, { force: true });
+        throw error;
+      });
+      // Every folder above it: another request may have just made one, and not synced it yet.
+      for (let folder = path; folder !== dirname(folder); ) {
+        folder = dirname(folder);
+        await syncPath(join(root, folder));
       }
     },
-    read: (path) =>
-      readFile(join(root, path)).catch((error: NodeJS.ErrnoException) => {
-        if (error.code === 'ENOENT') return undefined;
-        throw error;
-      }),
+    read: (path) => unlessMissing(readFile(join(root, path))),
     remove: (path) => rm(join(root, path), { force: true, recursive: true }),
   };
 }

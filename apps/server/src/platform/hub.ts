@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 
-/** A kind of live signal. A signal is small JSON that says what to look at, not the data itself. */
+/** A kind of live signal. A signal is JSON under 7 KB, which is what PostgreSQL can relay. */
 export interface Channel<Signal> {
   name: string;
   /** What listeners get when signals from other servers may have been missed: "look again". */
@@ -9,9 +9,16 @@ export interface Channel<Signal> {
   signal?: Signal;
 }
 
-/** Carries signals from a commit to the sockets that wait for it. */
+export type Delivery = [topic: string, signal: unknown];
+
+export const topicOf = (channel: Channel<unknown>, key: string) => `${channel.name}:${key}`;
+
+/** Carries signals from a commit to this process's sockets. A `Write` publishes them. */
 export interface Hub {
-  publish<Signal>(channel: Channel<Signal>, key: string, signal: Signal): void;
+  deliver(delivery: Delivery): void;
+  announceGap(): void;
+  /** On this server only. */
+  hasSubscribers(channel: Channel<unknown>, key: string): boolean;
   /** Returns the function that unsubscribes. */
   subscribe<Signal>(
     channel: Channel<Signal>,
@@ -20,14 +27,24 @@ export interface Hub {
   ): () => void;
 }
 
-export function createLocalHub(): Hub {
+export function createHub(): Hub {
   const emitter = new EventEmitter().setMaxListeners(0);
+  const onGap = new Set<() => void>();
   return {
-    publish: (channel, key, signal) => void emitter.emit(`${channel.name}:${key}`, signal),
+    deliver: ([topic, signal]) => void emitter.emit(topic, signal),
+    announceGap() {
+      for (const lookAgain of onGap) lookAgain();
+    },
+    hasSubscribers: (channel, key) => emitter.listenerCount(topicOf(channel, key)) > 0,
     subscribe(channel, key, listener) {
-      const topic = `${channel.name}:${key}`;
+      const topic = topicOf(channel, key);
+      const lookAgain = () => channel.afterGap !== undefined && listener(channel.afterGap);
       emitter.on(topic, listener);
-      return () => emitter.off(topic, listener);
+      onGap.add(lookAgain);
+      return () => {
+        emitter.off(topic, listener);
+        onGap.delete(lookAgain);
+      };
     },
   };
 }

@@ -1,6 +1,10 @@
 import { createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
 import { existsSync, linkSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { syncPath } from './file-store.ts';
+
+export const SECRET_FILE = 'secret';
+const MIN_KEY_BYTES = 32;
 
 export interface Secret {
   /** A keyed hash. The purpose keeps one kind of signature from passing as another. */
@@ -21,10 +25,14 @@ function createKeyFile(path: string): void {
   }
 }
 
-export function openSecret(dataDir: string): Secret {
-  const path = join(dataDir, 'secret');
-  if (!existsSync(path)) createKeyFile(path);
+export async function openSecret(dataDir: string): Promise<Secret> {
+  const path = join(dataDir, SECRET_FILE);
+  if (!existsSync(path)) {
+    createKeyFile(path);
+    await syncPath(dataDir);
+  }
   const key = readFileSync(path);
+  if (key.length < MIN_KEY_BYTES) throw new Error(`${path} is too short to be a secret`);
 
   const sign: Secret['sign'] = (purpose, value) =>
     createHmac('sha256', key).update(`${purpose}\n${value}`).digest('base64url');

@@ -10,7 +10,7 @@ import { communityWith, freshDatabaseUrl } from './test.ts';
 export async function databaseAt(migration: string) {
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'puzzle-swap-test-'));
   const settings = { DATA_DIR, DATABASE_URL: await freshDatabaseUrl() };
-  const { db } = openDatabase(settings);
+  const { db } = await openDatabase(settings);
   onTestFinished(async () => {
     await db.destroy();
     rmSync(DATA_DIR, { recursive: true, force: true });

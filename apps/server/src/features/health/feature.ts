@@ -2,6 +2,7 @@ import { endpoint } from '@puzzle-swap/domain/core';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { forgetOldIdempotencyKeys } from '../../http/idempotency.ts';
+import { forgetOldRateCounts } from '../../http/rate-limit.ts';
 import { route } from '../../http/route.ts';
 import type { Feature } from '../../kernel/feature.ts';
 
@@ -22,5 +23,5 @@ export const health: Feature = {
       },
     }),
   ],
-  jobs: { forgetOldIdempotencyKeys },
+  jobs: { forgetOldIdempotencyKeys, forgetOldRateCounts },
 };
