@@ -12,21 +12,26 @@ export function newestFirst<DB, TB extends keyof DB, O>(
   query: SelectQueryBuilder<DB, TB, O>,
   [timeColumn, idColumn]: [StringReference<DB, TB>, StringReference<DB, TB>],
   cursor: string | undefined,
+  size = PAGE_SIZE,
 ): SelectQueryBuilder<DB, TB, O> {
   const [time, id] = [sql.ref(timeColumn), sql.ref(idColumn)];
   const page = query
     .orderBy(time, 'desc')
     .orderBy(id, 'desc')
-    .limit(sql.lit(PAGE_SIZE + 1));
+    .limit(sql.lit(size + 1));
   if (!cursor) return page;
   const [lastTime, lastId] = readCursor(cursor, /^(\d{1,15})\.(\w{1,40})$/);
   return page.where(sql<SqlBool>`(${time}, ${id}) < (${Number(lastTime)}, ${lastId})`);
 }
 
 /** Cuts the rows of `newestFirst` to a page. */
-export function toPage<R>(rows: R[], positionOf: (row: R) => (string | number | null)[]): Page<R> {
-  const items = rows.slice(0, PAGE_SIZE);
-  const last = rows.length > PAGE_SIZE ? items.at(-1) : undefined;
+export function toPage<R>(
+  rows: R[],
+  positionOf: (row: R) => (string | number | null)[],
+  size = PAGE_SIZE,
+): Page<R> {
+  const items = rows.slice(0, size);
+  const last = rows.length > size ? items.at(-1) : undefined;
   return { items, nextCursor: last === undefined ? null : positionOf(last).join('.') };
 }
 

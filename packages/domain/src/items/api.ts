@@ -7,6 +7,7 @@ import {
   idSchema,
   pageOf,
   pageQuery,
+  queryNumber,
   queryParam,
   text,
   timestampSchema,
@@ -84,8 +85,12 @@ export const itemsApi = {
     method: 'GET',
     path: '/me/items',
     summary: 'List your items, by status and then newest first',
-    query: pageQuery.extend({ ...boxSearch.shape, status: queryParam(itemStatusSchema) }),
-    reply: pageOf(itemCardSchema),
+    query: pageQuery.extend({
+      ...boxSearch.shape,
+      status: queryParam(itemStatusSchema),
+      limit: queryNumber(z.int().min(1).max(100)).describe('20 unless given'),
+    }),
+    reply: pageOf(itemSchema),
   }),
   boxCounts: endpoint({
     method: 'GET',
@@ -99,7 +104,7 @@ export const itemsApi = {
     path: '/me/items/drafts',
     summary: 'List your items that lack a photo, a condition or a piece count, newest first',
     query: pageQuery,
-    reply: pageOf(itemCardSchema).extend({ total: z.int() }),
+    reply: pageOf(itemSchema).extend({ total: z.int() }),
   }),
   bulk: endpoint({
     method: 'POST',

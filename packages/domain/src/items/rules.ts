@@ -82,9 +82,11 @@ export function isDraft(item: {
   category: Category;
   pieceCount: number | null;
   condition: Condition | null;
+  missingNote?: string | null;
 }): boolean {
   const lacksPieces = item.pieceCount === null && item.category !== 'board_game';
-  return item.photos.length === 0 || item.condition === null || lacksPieces;
+  const lacksNote = item.condition === 'missing_pieces' && item.missingNote === null;
+  return item.photos.length === 0 || item.condition === null || lacksPieces || lacksNote;
 }
 
 const RELIST_INTERVAL = 7 * DAY;

@@ -1,6 +1,16 @@
 import { foldedWords } from '@puzzle-swap/domain/core';
 import { type Kysely, sql } from 'kysely';
-import { COUNTER, createIndex, createTable, FLAG, isPostgres, TEXT, TIME } from './schema.ts';
+import {
+  COUNTER,
+  createIndex,
+  createTable,
+  FLAG,
+  INTEGER,
+  isPostgres,
+  TEXT,
+  TIME,
+  USER,
+} from './schema.ts';
 
 const BATCH = 500;
 
@@ -56,7 +66,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     brandWords: "text not null default ''",
     earlierHomes: COUNTER,
     earlierComplete: COUNTER,
+    importId: 'text',
+    importKey: 'text',
   });
+  await createIndex(db, 'items', 'import', ['importId'], { where: '"importId" is not null' });
   for (const code of ['barcode', 'setNumber']) {
     await createIndex(db, 'items', code, [code, 'listedAt'], { where: `"${code}" is not null` });
   }
@@ -68,4 +81,34 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   });
   await createIndex(db, 'listingWords', 'item', ['itemId']);
   await indexStoredItems(db);
+
+  await createTable(db, 'imports', ['id'], {
+    id: TEXT,
+    ownerId: USER,
+    fileName: TEXT,
+    fileHash: TEXT,
+    state: TEXT,
+    previewJson: 'text',
+    writer: 'text',
+    itemCount: INTEGER,
+    wishCount: INTEGER,
+    writtenCount: INTEGER,
+    createdAt: TIME,
+    updatedAt: TIME,
+  });
+  await createIndex(db, 'imports', 'owner', ['ownerId', 'state', 'createdAt', 'id']);
+
+  await createTable(db, 'handovers', ['itemId'], {
+    itemId: TEXT,
+    brand: 'text',
+    setNumber: 'text',
+    barcode: 'text',
+    gameLanguage: 'text',
+    homes: INTEGER,
+    foundComplete: INTEGER,
+  });
+  await sql`insert into handovers ("itemId", homes, "foundComplete")
+    select "itemId", 1, max(case when condition in ('like_new', 'complete_used') then 1 else 0 end)
+    from "swapItems" join swaps on swaps.id = "swapId"
+    where state = 'completed' group by "itemId"`.execute(db);
 }

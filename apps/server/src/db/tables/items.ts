@@ -31,6 +31,9 @@ export interface ItemTables {
     /** The homes before this one, and how many of them found the copy complete. */
     earlierHomes: Generated<number>;
     earlierComplete: Generated<number>;
+    importId: string | null;
+    /** Which product the imported row was, however the item has been edited since. */
+    importKey: string | null;
     /** The first photo, copied here so that a card is one row. */
     coverId: string | null;
     status: ItemStatus;
@@ -39,6 +42,16 @@ export interface ItemTables {
     listedAt: Time | null;
     createdAt: Time;
     updatedAt: Time;
+  };
+  /** What a swapped item passes on to its copy, until the next owner adds that to their box. */
+  handovers: {
+    itemId: string;
+    brand: string | null;
+    setNumber: string | null;
+    barcode: string | null;
+    gameLanguage: GameLanguage | null;
+    homes: number;
+    foundComplete: number;
   };
   /** The search index: a row for each word of each swappable item. */
   listingWords: { word: string; listedAt: Time; itemId: string };

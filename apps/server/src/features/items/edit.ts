@@ -1,16 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
 import { errors, invalidInput, validate } from '@puzzle-swap/domain/core';
 import { type ItemInput, isEditable, itemErrors, itemInputSchema } from '@puzzle-swap/domain/items';
-import { type Db, flag, type Row } from '../../db/tables/index.ts';
+import type { Db, Row } from '../../db/tables/index.ts';
 import type { Write } from '../../kernel/context.ts';
-import { newId } from '../../platform/ids.ts';
 import type { User } from '../members/queries.ts';
 import { assertOwnUploads, attachedPhotoIds, setAttachments } from '../photos/attachments.ts';
+import { contentColumns, draftRow } from './columns.ts';
 import { itemChanged, itemListed, itemWithdrawn } from './events.ts';
-import { ownerColumns } from './owner.ts';
 import { setItemStatus } from './status.ts';
 import { detailsOf } from './views.ts';
-import { indexListing, wordColumns } from './words.ts';
+import { indexListing } from './words.ts';
 
 function getOwnItem(db: Db, ownerId: string, id: string): Promise<Row<'items'>> {
   return db
@@ -19,18 +18,6 @@ function getOwnItem(db: Db, ownerId: string, id: string): Promise<Row<'items'>> 
     .where('id', '=', id)
     .where('ownerId', '=', ownerId)
     .executeTakeFirstOrThrow(() => errors.not_found());
-}
-
-function contentColumns({ photos, status: _, ...content }: ItemInput) {
-  return {
-    ...content,
-    ...wordColumns(content),
-    smokeFree: flag(content.smokeFree),
-    petFree: flag(content.petFree),
-    gameLanguage: content.category === 'board_game' ? content.gameLanguage : null,
-    missingNote: content.condition === 'missing_pieces' ? content.missingNote : null,
-    coverId: photos[0]?.publicId ?? null,
-  };
 }
 
 async function attachPhotos(
@@ -45,27 +32,18 @@ async function attachPhotos(
 }
 
 export async function createItem(write: Write, owner: User, input: ItemInput): Promise<string> {
-  const { now } = write;
-  const id = newId('it');
-  const listed = input.status === 'swappable';
-  await attachPhotos(write, owner.id, id, input);
+  const { photos, status, ...content } = input;
+  const row = draftRow(owner, content, write.now);
+  const listed = status === 'swappable';
+  await attachPhotos(write, owner.id, row.id, input);
   const item = await write.db
     .insertInto('items')
-    .values({
-      id,
-      ownerId: owner.id,
-      ...contentColumns(input),
-      ...ownerColumns(owner),
-      status: input.status,
-      listedAt: listed ? now : null,
-      createdAt: now,
-      updatedAt: now,
-    })
+    .values({ ...row, status, coverId: photos[0]?.publicId, listedAt: listed ? write.now : null })
     .returningAll()
     .executeTakeFirstOrThrow();
   await indexListing(write.db, item);
   if (listed) await write.emit(itemListed, { item });
-  return id;
+  return item.id;
 }
 
 export async function updateItem(
@@ -86,7 +64,12 @@ export async function updateItem(
   });
   if (fields) throw invalidInput(fields);
 
-  const columns = contentColumns(input);
+  const {
+    photos: [cover],
+    status,
+    ...content
+  } = input;
+  const columns = { ...contentColumns(content), coverId: cover?.publicId ?? null };
   const item = { ...before, ...columns };
   if (!isDeepStrictEqual([item, input.photos], [before, photos])) {
     await attachPhotos(write, owner.id, id, input);
@@ -96,10 +79,10 @@ export async function updateItem(
       .where('id', '=', id)
       .execute();
     await indexListing(write.db, item);
-    if (before.status === 'swappable' && input.status === 'swappable')
+    if (before.status === 'swappable' && status === 'swappable')
       await write.emit(itemChanged, { item });
   }
-  await setItemStatus(write, [id], input.status);
+  await setItemStatus(write, [id], status);
 }
 
 export async function removeItem(write: Write, item: Row<'items'>): Promise<void> {

@@ -11,3 +11,6 @@ export const itemChanged: ItemEvent = { name: 'itemChanged' };
 
 /** A swappable item has been kept, deleted or hidden. */
 export const itemWithdrawn: ItemEvent = { name: 'itemWithdrawn' };
+
+/** The item has gone to its next home. */
+export const itemHandedOver: ItemEvent = { name: 'itemHandedOver' };

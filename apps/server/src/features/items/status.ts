@@ -1,7 +1,7 @@
 import { type ItemStatus, nextListedAt } from '@puzzle-swap/domain/items';
 import type { Row } from '../../db/tables/index.ts';
 import type { Write } from '../../kernel/context.ts';
-import { itemListed, itemWithdrawn } from './events.ts';
+import { itemHandedOver, itemListed, itemWithdrawn } from './events.ts';
 import { indexListing } from './words.ts';
 
 async function changeStatus(write: Write, before: Row<'items'>, status: ItemStatus): Promise<void> {
@@ -12,6 +12,7 @@ async function changeStatus(write: Write, before: Row<'items'>, status: ItemStat
 
   const item = { ...before, ...columns };
   await indexListing(write.db, item);
+  if (status === 'swapped') await write.emit(itemHandedOver, { item });
   if (status === 'swappable') await write.emit(itemListed, { item });
   else if (before.status === 'swappable' && status !== 'in_swap')
     await write.emit(itemWithdrawn, { item });

@@ -5,7 +5,7 @@ import type { Row } from '../../db/tables/index.ts';
 import type { Read } from '../../kernel/context.ts';
 import { getUser, type User } from '../members/queries.ts';
 import { memberCard } from '../members/views.ts';
-import { attachedPhotoIds } from '../photos/attachments.ts';
+import { loadPhotoIds } from '../photos/attachments.ts';
 import { publicPhoto, signedPhoto } from '../photos/links.ts';
 import { visibleTo } from './visibility.ts';
 
@@ -58,20 +58,18 @@ export function historyOf({ earlierHomes, earlierComplete, condition }: Row<'ite
   return { homes: earlierHomes + 1, foundComplete: earlierComplete + Number(checked) };
 }
 
-export async function itemView(read: Read, viewer: User, id: string): Promise<Item> {
-  const item = await read.db
-    .selectFrom('items')
-    .selectAll()
-    .where('id', '=', id)
-    .where((eb) => eb.or([eb('ownerId', '=', viewer.id), visibleTo(viewer.id, 'opened')]))
-    .executeTakeFirstOrThrow(() => errors.not_found());
-  const [owner, photoIds] = await Promise.all([
-    getUser(read.db, item.ownerId),
-    attachedPhotoIds(read.db, id),
-  ]);
-  return {
+/** Whole views of several items of one owner. */
+export async function itemViews(
+  read: Read,
+  viewer: User,
+  owner: User,
+  items: Row<'items'>[],
+): Promise<Item[]> {
+  const withPhotos = items.filter((item) => item.coverId).map((item) => item.id);
+  const photoIdsOf = await loadPhotoIds(read.db, withPhotos);
+  return items.map((item) => ({
     ...itemCard(read, item, viewer),
-    photos: photoIds.map((publicId) => itemPhoto(read, item, publicId)),
+    photos: photoIdsOf(item.id).map((publicId) => itemPhoto(read, item, publicId)),
     missingNote: item.missingNote,
     description: item.description,
     ...detailsOf(item),
@@ -80,5 +78,16 @@ export async function itemView(read: Read, viewer: User, id: string): Promise<It
     listedAt: toTimestamp(item.listedAt),
     createdAt: toTimestamp(item.createdAt),
     updatedAt: toTimestamp(item.updatedAt),
-  };
+  }));
+}
+
+export async function itemView(read: Read, viewer: User, id: string): Promise<Item> {
+  const item = await read.db
+    .selectFrom('items')
+    .selectAll()
+    .where('id', '=', id)
+    .where((eb) => eb.or([eb('ownerId', '=', viewer.id), visibleTo(viewer.id, 'opened')]))
+    .executeTakeFirstOrThrow(() => errors.not_found());
+  const [view] = await itemViews(read, viewer, await getUser(read.db, item.ownerId), [item]);
+  return view as Item;
 }

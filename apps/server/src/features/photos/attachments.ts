@@ -19,14 +19,21 @@ export async function assertOwnUploads(
   if (own.length !== publicIds.length) throw photoErrors.unknown_photo(field);
 }
 
-export async function attachedPhotoIds(db: Db, holderId: string): Promise<string[]> {
+/** Loads the photos of several holders in one query, and returns the function that looks one up. */
+export async function loadPhotoIds(db: Db, holderIds: string[]): Promise<(id: string) => string[]> {
+  if (holderIds.length === 0) return () => [];
   const rows = await db
     .selectFrom('attachments')
-    .select('publicId')
-    .where('holderId', '=', holderId)
+    .select(['holderId', 'publicId'])
+    .where('holderId', 'in', holderIds)
     .orderBy('position')
     .execute();
-  return rows.map((row) => row.publicId);
+  const byHolder = Map.groupBy(rows, (row) => row.holderId);
+  return (id) => byHolder.get(id)?.map((row) => row.publicId) ?? [];
+}
+
+export async function attachedPhotoIds(db: Db, holderId: string): Promise<string[]> {
+  return (await loadPhotoIds(db, [holderId]))(holderId);
 }
 
 /**

@@ -1,5 +1,6 @@
 import { PHOTO_LIMITS, photoErrors } from '@puzzle-swap/domain/photos';
 import sharp from 'sharp';
+import { inWorker } from '../../platform/worker.ts';
 
 export type PhotoSize = 'full' | 'thumb';
 export type EncodedPhoto = Record<PhotoSize, Buffer>;
@@ -20,11 +21,15 @@ function refuseUnreadable(): never {
 }
 
 /** Upright, in sRGB and without metadata, where GPS would undo the member's coarse area. */
-export async function encodePhoto(original: Buffer): Promise<EncodedPhoto> {
+export async function encodePhoto(original: Uint8Array): Promise<EncodedPhoto> {
   if (original.length === 0) refuseUnreadable();
   const image = sharp(original, { autoOrient: true, limitInputPixels: false, failOn: 'error' });
-  const { width, height } = await image.metadata().catch(refuseUnreadable);
+  const { width, height, compression, icc } = await image.metadata().catch(refuseUnreadable);
   if (width * height > PHOTO_LIMITS.pixels) throw photoErrors.photo_too_large('file');
+  if (compression === 'hevc') {
+    const heic = { content: original, profile: icc };
+    return encodePhoto(await inWorker('heicToJpeg', heic, photoErrors.photo_too_large('file')));
+  }
 
   const full = await image
     .resize(PHOTO_LIMITS.fullSide, PHOTO_LIMITS.fullSide, {
