@@ -56,6 +56,11 @@ const mappingSchema = z.object({
 });
 export type ImportMapping = z.infer<typeof mappingSchema>;
 
+/** A set number will do for a title. */
+export function hasTitleColumn({ fields }: ImportMapping): boolean {
+  return fields.includes('title') || fields.includes('setNumber');
+}
+
 const rowRef = { row: z.int().describe('As a spreadsheet numbers it'), title: z.string() };
 
 const previewSchema = z.object({

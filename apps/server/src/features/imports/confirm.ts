@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { errors, MINUTE } from '@puzzle-swap/domain/core';
-import { importErrors } from '@puzzle-swap/domain/imports';
+import { hasTitleColumn, importErrors } from '@puzzle-swap/domain/imports';
 import type { Updateable } from 'kysely';
 import type { Tables } from '../../db/tables/index.ts';
 import type { Context, Write } from '../../kernel/context.ts';
@@ -32,9 +32,7 @@ export interface Written {
 async function claimImport({ db, now }: Write, ownerId: string, id: string) {
   const row = await getOwnImport(db, ownerId, id);
   if (row.state === 'done') return undefined;
-  const { fields } = previewOf(row).mapping;
-  if (!fields.includes('title') && !fields.includes('setNumber'))
-    throw importErrors.import_needs_title();
+  if (!hasTitleColumn(previewOf(row).mapping)) throw importErrors.import_needs_title();
   const rival = await db
     .selectFrom('imports')
     .select('id')

@@ -1,7 +1,7 @@
 import { ApiError, isApiError } from '@puzzle-swap/domain/core';
 import { IMPORT_LIMITS, importErrors } from '@puzzle-swap/domain/imports';
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { findHeadings, HEADING_SEARCH_ROWS, type SheetRow } from './headings.ts';
 
@@ -12,6 +12,8 @@ export interface Sheet {
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
+// What Excel, Numbers and the collection sites write in English and French.
+const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252', 'mac-roman'];
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const ZIP_CHUNK = 4096;
 // Longer than anything that is kept, and short enough for any pattern to read quickly.
@@ -48,8 +50,11 @@ function delimiterOf(text: string): string | undefined {
 }
 
 function readText(content: Buffer): Sheet {
-  const encoding = chardet.detect(content) ?? '';
-  if (!iconv.encodingExists(encoding)) throw importErrors.import_unreadable('file');
+  const { encoding } = chardet.detect(content, {
+    includeEncodings: ENCODINGS,
+    maxBytes: content.length,
+  });
+  if (!encoding) throw importErrors.import_unreadable('file');
   const text = iconv.decode(content, encoding).replace(/\r+\n?/g, '\n');
   if (text.includes('\0')) throw importErrors.import_unreadable('file');
 
