@@ -8,6 +8,7 @@ import { health } from './health/feature.ts';
 import { imports } from './imports/feature.ts';
 import { items } from './items/feature.ts';
 import { members } from './members/feature.ts';
+import { moderation } from './moderation/feature.ts';
 import { notifications } from './notifications/feature.ts';
 import { photos } from './photos/feature.ts';
 import { places } from './places/feature.ts';
@@ -29,5 +30,6 @@ export const features: Feature[] = [
   chat,
   reviews,
   blocks,
+  moderation,
   account,
 ];

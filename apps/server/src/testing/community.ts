@@ -41,6 +41,17 @@ export async function startCommunity(settings: Record<string, string | undefined
       return { ...member, name };
     },
 
+    /** Joins, and is made a moderator as the host's command would. */
+    async moderator(name = 'Margot'): Promise<Member> {
+      const member = await this.join(name);
+      await server.context.db
+        .updateTable('users')
+        .set({ isModerator: 1 })
+        .where('id', '=', member.id)
+        .execute();
+      return member;
+    },
+
     advance(milliseconds: number) {
       offset += milliseconds;
     },

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { createCall, send, withToken } from '@puzzle-swap/client';
 import { authApi } from '@puzzle-swap/domain/auth';
 import { itemsApi } from '@puzzle-swap/domain/items';
+import { moderationApi } from '@puzzle-swap/domain/moderation';
 import { photosApi } from '@puzzle-swap/domain/photos';
 import { swapsApi } from '@puzzle-swap/domain/swaps';
 import { asFile, jpeg } from './pictures.ts';
@@ -67,6 +68,15 @@ export async function signUpMember(server, email: string, language = 'en') {
         body: { requestedItemIds: ids(requested), offeredItemIds: ids(offered), message },
       });
     },
+
+    report: (targetType, { id }: { id: string }, reason = 'scam') =>
+      call(moderationApi.report, { body: { targetType, targetId: id, reason } }),
+
+    decide: ({ id }: { id: string }, action, extra = {}) =>
+      call(moderationApi.decide, {
+        params: { id },
+        body: { action, reason: 'Against the rules', ...extra },
+      }),
 
     swap: ({ id }: { id: string }) => call(swapsApi.get, { params: { id } }),
 

@@ -26,6 +26,7 @@ export const messageSchema = z.object({
   values: sentenceValuesSchema.describe("Fills in a system message's sentence"),
   photo: photoSchema.nullable(),
   photoUrl: z.string().nullable(),
+  removed: z.boolean().describe('A moderator has removed it, so it has no body or photo'),
   readBy: z.array(idSchema),
   createdAt: timestampSchema,
 });

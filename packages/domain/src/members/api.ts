@@ -16,6 +16,7 @@ export const profileFieldsSchema = z.object({
   language: languageSchema,
   avatar: photoRefSchema.nullable(),
   area: areaSchema,
+  away: z.boolean(),
 });
 
 const profileSchema = memberCardSchema.extend({

@@ -26,6 +26,9 @@ export type MemberCard = z.infer<typeof memberCardSchema>;
 export const meSchema = memberCardSchema.extend({
   authId: idSchema.describe("The access token's `sub`"),
   email: z.string(),
+  emailConfirmed: z.boolean(),
+  mustConfirmEmail: z.boolean().describe('Listing and requesting wait for it'),
+  away: z.boolean().describe('Your items are off the table until you return'),
   avatar: photoSchema.nullable(),
   language: languageSchema,
   geohash5: z.string().nullable(),

@@ -68,6 +68,9 @@ export const reviewsApi = {
     summary: "List a member's past swaps, and count their different partners",
     params: idParams,
     query: pageQuery,
-    reply: pageOf(pastSwapSchema).extend({ partnerCount: z.int() }),
+    reply: pageOf(pastSwapSchema).extend({
+      partnerCount: z.int(),
+      failedCount: z.int().describe('Swaps that a moderator cancelled through their fault'),
+    }),
   }),
 };

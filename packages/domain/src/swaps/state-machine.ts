@@ -37,6 +37,8 @@ export interface SwapFacts extends SwapProgress {
   /** Who wrote the current terms. Only the other side can accept them. */
   termsBy: string;
   offeredItemIds: string[];
+  /** Set on each one-way leg of a circle, which is agreed and cancelled only as a whole. */
+  circleId: string | null;
 }
 
 export function isOpen(state: SwapState): boolean {
@@ -51,7 +53,7 @@ export function partnerOf(swap: Pick<SwapFacts, 'ownerId' | 'requesterId'>, memb
   return memberId === swap.ownerId ? swap.requesterId : swap.ownerId;
 }
 
-function gives(swap: SwapFacts, memberId: string): boolean {
+export function gives(swap: SwapFacts, memberId: string): boolean {
   return memberId === swap.ownerId || !isGift(swap);
 }
 
@@ -63,15 +65,15 @@ export function mustReceive(swap: SwapFacts, memberId: string): boolean {
   return gives(swap, partnerOf(swap, memberId)) && !swap.receivedBy.includes(memberId);
 }
 
-export function allowedActions(swap: SwapFacts, memberId: string): SwapAction[] {
-  const pending = swap.state === 'pending';
+function actionsOf(swap: SwapFacts, memberId: string): SwapAction[] {
+  const pending = swap.state === 'pending' && !swap.circleId;
   const accepted = swap.state === 'accepted';
   const underway = swap.state === 'shipped_partial';
   const [toShip, toReceive] = [mustShip(swap, memberId), mustReceive(swap, memberId)];
   const allowed: Record<SwapAction, boolean> = {
     accept: pending && memberId !== swap.termsBy,
     decline: pending && memberId === swap.ownerId,
-    cancel: accepted || (pending && memberId === swap.requesterId),
+    cancel: (accepted && !swap.circleId) || (pending && memberId === swap.requesterId),
     propose: pending,
     ship: (accepted || underway) && toShip,
     receive: underway && toReceive,
@@ -80,9 +82,20 @@ export function allowedActions(swap: SwapFacts, memberId: string): SwapAction[] 
   return SWAP_ACTIONS.filter((action) => allowed[action]);
 }
 
+/** Nothing is sent to a partner who is suspended, but what they sent can still arrive. */
+export function allowedActions(
+  swap: SwapFacts,
+  memberId: string,
+  partner: { status: string },
+): SwapAction[] {
+  return actionsOf(swap, memberId).filter(
+    (action) => partner.status === 'active' || action === 'receive',
+  );
+}
+
 /** Whether the swap is waiting for this member. */
-export function isTurnOf(swap: SwapFacts, memberId: string): boolean {
-  const actions = allowedActions(swap, memberId);
+export function isTurnOf(swap: SwapFacts, memberId: string, partner: { status: string }): boolean {
+  const actions = allowedActions(swap, memberId, partner);
   const onItsWay = swap.shippedBy.includes(partnerOf(swap, memberId));
   return (
     actions.includes('accept') ||

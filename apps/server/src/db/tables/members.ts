@@ -6,6 +6,8 @@ export interface MemberTables {
   users: PlaceColumns & {
     id: string;
     email: string | null;
+    /** `awaited` joined while mail worked, so must confirm. `unconfirmed` joined without it. */
+    emailState: Generated<'awaited' | 'unconfirmed' | 'confirmed'>;
     displayName: Generated<string>;
     /** The display name folded, which is what must be unique. */
     nameKey: string | null;
@@ -46,5 +48,22 @@ export interface MemberTables {
     swapId: string | null;
     createdAt: Time;
     readAt: Time | null;
+    /** When mail took it in hand, whether or not any was then sent. */
+    mailedAt: Time | null;
   };
+  notificationSettings: { userId: string; swaps: Flag; messages: Flag; wishes: Flag; mail: Flag };
+  codes: {
+    id: string;
+    userId: string;
+    /** Where it was sent. */
+    email: string;
+    purpose: 'sign_in' | 'claim' | 'reset' | 'confirm';
+    hash: string;
+    triesLeft: number;
+    expiresAt: Time;
+    createdAt: Time;
+  };
+  invitations: { hash: string; usesLeft: number; expiresAt: Time };
+  /** Keyed hashes of the addresses of members who left while suspended. */
+  barredAddresses: { hash: string; expiresAt: Time };
 }

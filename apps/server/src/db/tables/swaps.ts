@@ -14,6 +14,14 @@ export interface SwapTables {
     lastSeq: number;
     lastMessageAt: Time;
     deadlineAt: Time | null;
+    /** The deadline that a reminder has been sent for. */
+    remindedFor: Time | null;
+    /** When it was accepted, or last marked shipped or received. */
+    markedAt: Time | null;
+    disputedAt: Time | null;
+    /** Whom a moderator held at fault when cancelling it. */
+    blamedId: string | null;
+    circleId: string | null;
     closeReason: SwapEvent | null;
     closedAt: Time | null;
     createdAt: Time;
@@ -27,6 +35,8 @@ export interface SwapTables {
     activityAt: Time;
     shipped: Generated<Flag>;
     received: Generated<Flag>;
+    /** They marked something themselves, rather than their partner implying it. */
+    marked: Generated<Flag>;
     reviewed: Generated<Flag>;
     readSeq: Generated<number>;
     unreadCount: Generated<number>;
@@ -52,6 +62,7 @@ export interface SwapTables {
     body: string;
     valuesJson: string | null;
     photoId: string | null;
+    removed: Generated<Flag>;
     createdAt: Time;
   };
   reviews: {
@@ -61,6 +72,7 @@ export interface SwapTables {
     subjectId: string;
     stars: number;
     comment: string;
+    removed: Generated<Flag>;
     createdAt: Time;
   };
 }

@@ -1,9 +1,11 @@
 import { globSync, readFileSync, statSync } from 'node:fs';
 import { accountApi } from '@puzzle-swap/domain/account';
 import { chatApi } from '@puzzle-swap/domain/chat';
+import { MINUTE } from '@puzzle-swap/domain/core';
 import { membersApi } from '@puzzle-swap/domain/members';
 import { reviewsApi } from '@puzzle-swap/domain/reviews';
 import { swapsApi } from '@puzzle-swap/domain/swaps';
+import { strFromU8, unzipSync } from 'fflate';
 import { expect } from 'vitest';
 import { swapBetween } from '../../testing/community.ts';
 import { refusal, test } from '../../testing/test.ts';
@@ -57,4 +59,34 @@ test('deletion racing an acceptance has one winner', { repeats: 2 }, async ({ co
   expect((await owner.swap(swap)).state).toBe(
     left.status === 'fulfilled' ? 'cancelled' : 'accepted',
   );
+});
+
+test("the archive holds a member's data and photos, and none of their partner's secrets", async ({
+  community,
+}) => {
+  const [member, partner] = [await community.join('Camille'), await community.join()];
+  const { swap, wanted } = await swapBetween(member, partner, 'completed');
+  await member.call(chatApi.send, { params: { id: swap.id }, body: { body: 'Merci !' } });
+  await partner.call(reviewsApi.create, { body: { swapId: swap.id, stars: 5 } });
+  const link = community.url + (await member.call(accountApi.archiveLink)).url;
+  const files = unzipSync(await (await fetch(link)).bytes());
+  const json = (name) => JSON.parse(strFromU8(files[`${name}.json`]));
+
+  const [{ publicId, url }] = wanted.photos;
+  expect(json('profile').email).toBe(member.email);
+  expect(json('items')).toMatchObject([
+    { title: 'Alpine lake', photos: [publicId], createdAt: wanted.createdAt },
+  ]);
+  expect(json('swaps')[0].messages.at(-1).body).toBe('Merci !');
+  expect(json('reviews')).toMatchObject([{ stars: 5 }]);
+  expect(files[`photos/${publicId}.jpg`]).toEqual(await (await fetch(community.url + url)).bytes());
+  expect(
+    Object.values(files)
+      .map((file) => strFromU8(file))
+      .join(),
+  ).not.toContain(partner.email);
+
+  expect((await fetch(`${link}x`)).status).toBe(404);
+  community.advance(6 * MINUTE);
+  expect((await fetch(link)).status).toBe(404);
 });

@@ -21,7 +21,13 @@ async function eraseRows({ db }: Write, id: string): Promise<void> {
     .execute();
   for (const table of ['uploads', 'items'] as const)
     await db.deleteFrom(table).where('ownerId', '=', id).execute();
-  for (const table of ['credentials', 'sessions', 'notifications', 'idempotencyKeys'] as const) {
+  for (const table of [
+    'credentials',
+    'sessions',
+    'notifications',
+    'notificationSettings',
+    'idempotencyKeys',
+  ] as const) {
     await db.deleteFrom(table).where('userId', '=', id).execute();
   }
   await db

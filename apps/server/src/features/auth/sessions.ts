@@ -48,10 +48,17 @@ export async function startSession(write: Write, userId: string): Promise<SignIn
   return { userId, sessionId, refreshToken: await issueRefreshToken(write, sessionId, 0) };
 }
 
-/** Ends one of a member's sign-ins, or all of them. */
-export async function endSessions(write: Write, userId: string, sessionId?: string): Promise<void> {
-  const all = write.db.deleteFrom('sessions').where('userId', '=', userId);
-  await (sessionId ? all.where('id', '=', sessionId) : all).execute();
+/** Ends all of a member's sign-ins, or only one, or all but one. */
+export async function endSessions(
+  write: Write,
+  userId: string,
+  { only, except }: { only?: string; except?: string } = {},
+): Promise<void> {
+  const sessions = write.db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', '<>', except ?? '');
+  await (only ? sessions.where('id', '=', only) : sessions).execute();
   write.publish(accessChanged, userId, null);
 }
 
@@ -64,7 +71,7 @@ export async function rotateSession(
   if (!token || token.expiresAt <= write.now) return undefined;
   const { userId, sessionId, generation, supersededAt } = token;
   if (supersededAt !== null && write.now > supersededAt + ROTATION_GRACE) {
-    await endSessions(write, userId, sessionId);
+    await endSessions(write, userId, { only: sessionId });
     return undefined;
   }
   await write.db

@@ -7,10 +7,11 @@ import { command } from '../../http/command.ts';
 import { route } from '../../http/route.ts';
 import type { Write } from '../../kernel/context.ts';
 import type { Feature } from '../../kernel/feature.ts';
+import { memberBlocked } from '../members/events.ts';
 import { getUser } from '../members/queries.ts';
 import { memberCard } from '../members/views.ts';
-import { closeQuietly } from '../swaps/closing.ts';
 import { openSwapsOf } from '../swaps/inbox.ts';
+import { closeQuietly } from '../swaps/transitions.ts';
 
 async function block(write: Write, blockerId: string, blockedId: string): Promise<void> {
   if (blockerId === blockedId) throw errors.invalid_input('userId');
@@ -20,10 +21,11 @@ async function block(write: Write, blockerId: string, blockedId: string): Promis
     .values({ blockerId, blockedId, createdAt: write.now })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+  await write.emit(memberBlocked, { blockerId, blockedId });
   const open = await openSwapsOf(write, blockerId);
   await closeQuietly(
     write,
-    open.filter((swap) => partnerOf(swap, blockerId) === blockedId),
+    open.filter((swap) => swap.state === 'pending' && partnerOf(swap, blockerId) === blockedId),
   );
 }
 

@@ -1,5 +1,6 @@
 import type { Write } from '../../kernel/context.ts';
-import { markSwapNotificationsRead, memberChannel } from '../notifications/notifier.ts';
+import { memberChannel } from '../notifications/live.ts';
+import { markNotificationsRead } from '../notifications/unread.ts';
 import { getOwnSwap, partyOf } from '../swaps/queries.ts';
 import { threadChannel } from '../swaps/thread.ts';
 
@@ -26,7 +27,7 @@ export async function markRead(
     .where('swapId', '=', swapId)
     .where('userId', '=', memberId)
     .execute();
-  if (unreadCount === 0) await markSwapNotificationsRead(write, memberId, swapId);
+  if (unreadCount === 0) await markNotificationsRead(write, memberId, { swapId });
 
   write.publish(threadChannel, swapId, { type: 'read', memberId, seq });
   write.publish(memberChannel, memberId, { type: 'swap', swapId });

@@ -1,8 +1,10 @@
 import { chatErrors } from '@puzzle-swap/domain/chat';
+import { partnerOf } from '@puzzle-swap/domain/swaps';
 import type { Write } from '../../kernel/context.ts';
+import { getUser } from '../members/queries.ts';
 import { assertOwnUploads, setAttachments } from '../photos/attachments.ts';
+import { postponeAfterReply } from '../swaps/deadlines.ts';
 import { getOwnSwap } from '../swaps/queries.ts';
-import { deadlineAfterReply } from '../swaps/terms.ts';
 import { postMessage } from '../swaps/thread.ts';
 import { canMessage } from '../swaps/views.ts';
 
@@ -13,7 +15,8 @@ export async function sendMessage(
   { body, photo }: { body: string; photo?: { publicId: string } },
 ): Promise<string> {
   const swap = await getOwnSwap(write, senderId, swapId);
-  if (!canMessage(swap, write.now)) throw chatErrors.thread_closed();
+  const partner = await getUser(write.db, partnerOf(swap, senderId));
+  if (!canMessage(swap, partner, write.now)) throw chatErrors.thread_closed();
   const photoId = photo?.publicId;
   if (photoId) await assertOwnUploads(write.db, senderId, [photoId], 'photo');
 
@@ -24,9 +27,6 @@ export async function sendMessage(
     photoId,
   });
   if (photoId) await setAttachments(write, id, [photoId], 'signed');
-  const deadlineAt = deadlineAfterReply(swap, senderId, write.now);
-  if (deadlineAt !== swap.deadlineAt) {
-    await write.db.updateTable('swaps').set({ deadlineAt }).where('id', '=', swapId).execute();
-  }
+  await postponeAfterReply(write, swap, senderId);
   return id;
 }

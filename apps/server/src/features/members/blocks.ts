@@ -18,3 +18,11 @@ export async function blockedBy(db: Db, blockerId: string): Promise<string[]> {
     .execute();
   return rows.map((row) => row.blockedId);
 }
+
+export async function hasBlocked(db: Db, blockerId: string, blockedId: string): Promise<boolean> {
+  const block = db
+    .selectFrom('blocks')
+    .select('createdAt')
+    .where((eb) => eb.and({ blockerId, blockedId }));
+  return (await block.executeTakeFirst()) !== undefined;
+}

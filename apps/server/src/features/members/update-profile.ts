@@ -1,5 +1,6 @@
 import { fold, type ParsedInput } from '@puzzle-swap/domain/core';
 import { memberErrors, type membersApi } from '@puzzle-swap/domain/members';
+import { flag } from '../../db/tables/index.ts';
 import type { Write } from '../../kernel/context.ts';
 import { assertOwnUploads, setAttachments } from '../photos/attachments.ts';
 import { resolveArea } from '../places/place.ts';
@@ -27,13 +28,14 @@ async function attachAvatar(write: Write, memberId: string, avatar: { publicId: 
 }
 
 export async function updateProfile(write: Write, member: User, changes: Changes): Promise<void> {
-  const { displayName, avatar, area, language = member.language } = changes;
+  const { displayName, avatar, area, away, language = member.language } = changes;
   const columns = {
     language,
     ...(displayName !== undefined && (await claimName(write, member.id, displayName))),
     ...(avatar !== undefined && (await attachAvatar(write, member.id, avatar))),
+    ...(away !== undefined && { away: flag(away) }),
     ...(area && resolveArea(area)),
   };
   await write.db.updateTable('users').set(columns).where('id', '=', member.id).execute();
-  if (area) await write.emit(memberPresenceChanged, { memberId: member.id });
+  if (area || away !== undefined) await write.emit(memberPresenceChanged, { memberId: member.id });
 }

@@ -11,6 +11,7 @@ import type { Read } from '../../kernel/context.ts';
 import { publicPhoto } from '../photos/links.ts';
 import { blockedBy } from './blocks.ts';
 import type { User } from './queries.ts';
+import { mustConfirmEmail } from './standing.ts';
 
 export function memberCard(user: User): MemberCard {
   const gone = user.status === 'deleting';
@@ -34,11 +35,14 @@ export function profileView(user: User, viewer: Point): Profile {
   };
 }
 
-export async function meView({ db }: Read, user: User): Promise<Me> {
+export async function meView({ db, config }: Read, user: User): Promise<Me> {
   return {
     ...memberCard(user),
     authId: user.id,
     email: user.email ?? '',
+    emailConfirmed: user.emailState === 'confirmed',
+    mustConfirmEmail: mustConfirmEmail(config, user),
+    away: user.away === 1,
     avatar: user.avatarId ? publicPhoto(user.avatarId) : null,
     language: user.language,
     geohash5: user.geohash5 || null,

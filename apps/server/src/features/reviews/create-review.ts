@@ -4,6 +4,7 @@ import type { Write } from '../../kernel/context.ts';
 import { newId } from '../../platform/ids.ts';
 import { getOwnSwap, partyOf } from '../swaps/queries.ts';
 import { isInReviewWindow } from '../swaps/views.ts';
+import { adjustRating } from './rating.ts';
 
 export async function createReview(
   write: Write,
@@ -26,13 +27,6 @@ export async function createReview(
     .where('swapId', '=', swap.id)
     .where('userId', '=', authorId)
     .execute();
-  await db
-    .updateTable('users')
-    .set((eb) => ({
-      ratingSum: eb('ratingSum', '+', input.stars),
-      ratingCount: eb('ratingCount', '+', 1),
-    }))
-    .where('id', '=', subjectId)
-    .execute();
+  await adjustRating(write, { subjectId, stars: input.stars }, 1);
   return id;
 }

@@ -8,33 +8,53 @@ import { swapsOf } from '../swaps/inbox.ts';
 import { type LoadedSwap, loadSwaps } from '../swaps/queries.ts';
 
 /** Titles and a month: enough to trust someone, too little to follow them around. */
-function pastSwapView(swap: LoadedSwap, memberId: string): PastSwap {
+function pastSwapView(swap: LoadedSwap, memberId: string, givenInCircles: LoadedSwap[]): PastSwap {
+  const given = givenInCircles.find(({ circleId }) => circleId === swap.circleId);
   const ownSide = memberId === swap.ownerId ? 'requested' : 'offered';
-  const titles = (own: boolean) =>
-    swap.items.filter((item) => (item.side === ownSide) === own).map((item) => item.title);
+  const side = (own: boolean) => swap.items.filter((item) => (item.side === ownSide) === own);
   return {
     id: swap.id,
-    gave: titles(true),
-    got: titles(false),
+    gave: (given?.items ?? side(true)).map((item) => item.title),
+    got: side(false).map((item) => item.title),
     month: toTimestamp(swap.closedAt ?? 0).slice(0, 7),
   };
 }
 
 export async function swapHistory(read: Read, viewerId: string, memberId: string, cursor?: string) {
-  await getVisibleUser(read.db, viewerId, memberId);
-  const completed = swapsOf(read.db, memberId)
+  const { db } = read;
+  await getVisibleUser(db, viewerId, memberId);
+  const completed = swapsOf(db, memberId)
     .where('list', '=', 'past')
     .where('state', '=', 'completed');
   const pairs = await completed.select(['ownerId', 'requesterId']).distinct().execute();
-  const rows = await newestFirst(
-    completed.selectAll('swaps'),
-    ['closedAt', 'id'],
-    cursor,
-  ).execute();
+  const failed = await db
+    .selectFrom('swaps')
+    .select('id')
+    .where('blamedId', '=', memberId)
+    .execute();
+
+  // A circle is one entry: the leg received, joined by the leg given.
+  const entries = completed
+    .selectAll('swaps')
+    .where((eb) => eb('circleId', 'is', null).or('requesterId', '=', memberId));
+  const rows = await newestFirst(entries, ['closedAt', 'id'], cursor).execute();
   const { items, nextCursor } = toPage(rows, (row) => [row.closedAt, row.id]);
+  const circleIds = items.flatMap((row) => row.circleId ?? []);
+  const given =
+    circleIds.length > 0
+      ? await completed
+          .selectAll('swaps')
+          .where('circleId', 'in', circleIds)
+          .where('ownerId', '=', memberId)
+          .execute()
+      : [];
+  const givenInCircles = await loadSwaps(read, given);
   return {
-    items: (await loadSwaps(read, items)).map((swap) => pastSwapView(swap, memberId)),
+    items: (await loadSwaps(read, items)).map((swap) =>
+      pastSwapView(swap, memberId, givenInCircles),
+    ),
     nextCursor,
     partnerCount: new Set(pairs.map((pair) => partnerOf(pair, memberId))).size,
+    failedCount: failed.length,
   };
 }

@@ -35,7 +35,11 @@ export async function reviewPage(
   cursor?: string,
 ): Promise<Page<Review>> {
   await getVisibleUser(db, viewerId, subjectId);
-  const received = db.selectFrom('reviews').selectAll().where('subjectId', '=', subjectId);
+  const received = db
+    .selectFrom('reviews')
+    .selectAll()
+    .where('subjectId', '=', subjectId)
+    .where('removed', '=', 0);
   const rows = await newestFirst(received, ['createdAt', 'id'], cursor).execute();
   const user = await loadUsers(
     db,

@@ -4,7 +4,7 @@ import { command } from '../../http/command.ts';
 import { route } from '../../http/route.ts';
 import type { Feature } from '../../kernel/feature.ts';
 import { actOnSwap } from './act.ts';
-import { expireRequests } from './closing.ts';
+import { enforceDeadlines } from './deadlines.ts';
 import { badgesOf, itemsInOpenSwaps, swapPage } from './inbox.ts';
 import { itemListeners } from './item-listeners.ts';
 import { requestSwap } from './request.ts';
@@ -15,13 +15,13 @@ export const swaps: Feature = {
     command(swapsApi.request, {
       access: 'member',
       rateLimit: { max: 30, per: MINUTE },
-      run: (write, { member, body }) => requestSwap(write, member.id, body),
+      run: (write, { member, body }) => requestSwap(write, member, body),
       reply: (context, { member }, id) => swapView(context, member.id, id),
     }),
 
     command(swapsApi.act, {
       access: 'member',
-      run: (write, { member, params, body }) => actOnSwap(write, member.id, params.id, body),
+      run: (write, { member, params, body }) => actOnSwap(write, member, params.id, body),
       reply: (context, { member, params }) => swapView(context, member.id, params.id),
     }),
 
@@ -49,5 +49,5 @@ export const swaps: Feature = {
     }),
   ],
   listeners: itemListeners,
-  jobs: { expireRequests },
+  jobs: { enforceDeadlines },
 };

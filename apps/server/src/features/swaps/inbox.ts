@@ -14,7 +14,7 @@ import type { Db } from '../../db/tables/index.ts';
 import type { Read } from '../../kernel/context.ts';
 import { loadUsers } from '../members/queries.ts';
 import { memberCard } from '../members/views.ts';
-import { unreadNotifications } from '../notifications/notifier.ts';
+import { unreadNotifications } from '../notifications/unread.ts';
 import { loadSwaps } from './queries.ts';
 import { swapViews } from './views.ts';
 
@@ -61,7 +61,7 @@ export async function itemsInOpenSwaps(read: Read, memberId: string): Promise<It
       swapId: swap.id,
       state: swap.state,
       partnerName: memberCard(user(partnerOf(swap, memberId))).displayName,
-      yourTurn: isTurnOf(swap, memberId),
+      yourTurn: isTurnOf(swap, memberId, user(partnerOf(swap, memberId))),
     })),
   );
 }

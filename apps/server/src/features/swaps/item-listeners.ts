@@ -1,6 +1,6 @@
 import { on } from '../../kernel/feature.ts';
 import { itemChanged, itemWithdrawn } from '../items/events.ts';
-import { pendingSwapsWith } from './queries.ts';
+import { pendingSwapsWith, stillOpen } from './queries.ts';
 import { holdSnapshotPhotos, signTerms, snapshotOf } from './terms.ts';
 import { announce } from './thread.ts';
 import { closeSwap } from './transitions.ts';
@@ -16,13 +16,14 @@ export const itemListeners = [
         .where('itemId', '=', item.id)
         .execute();
       await holdSnapshotPhotos(write, swap.id);
-      await signTerms(write, swap, item.ownerId);
+      // A circle's terms stay its starter's, and it asks the receiver to agree again.
+      await signTerms(write, swap, swap.circleId ? swap.termsBy : item.ownerId);
       await announce(write, swap, 'item_changed', item.ownerId, { title: item.title });
     }
   }),
 
   on(itemWithdrawn, async (write, { item }) => {
-    for (const swap of await pendingSwapsWith(write, [item.id])) {
+    for await (const swap of stillOpen(write, await pendingSwapsWith(write, [item.id]))) {
       await closeSwap(write, swap, {
         state: item.ownerId === swap.ownerId ? 'declined' : 'cancelled',
         reason: 'item_withdrawn',

@@ -62,14 +62,8 @@ export async function loadSwaps({ db, clock }: Read, rows: Row<'swaps'>[]): Prom
 
 /** To anyone who is not in it, a swap does not exist. */
 export async function getOwnSwap(read: Read, memberId: string, id: string): Promise<LoadedSwap> {
-  const rows = await read.db
-    .selectFrom('swaps')
-    .selectAll()
-    .where('id', '=', id)
-    .where((eb) => eb.or({ ownerId: memberId, requesterId: memberId }))
-    .execute();
-  const [swap] = await loadSwaps(read, rows);
-  if (!swap) throw errors.not_found();
+  const swap = await getSwap(read, id);
+  partyOf(swap, memberId);
   return swap;
 }
 
@@ -91,4 +85,33 @@ export async function pendingSwapsWith(read: Read, itemIds: string[]): Promise<L
     .where('id', 'in', withItems)
     .execute();
   return loadSwaps(read, rows);
+}
+
+export async function getSwap(read: Read, id: string): Promise<LoadedSwap> {
+  const [swap] = await loadSwaps(
+    read,
+    await read.db.selectFrom('swaps').selectAll().where('id', '=', id).execute(),
+  );
+  if (!swap) throw errors.not_found();
+  return swap;
+}
+
+/** The swap as it now stands and, in a circle, its other legs: those not yet recorded as closed. */
+export async function linkedSwaps(
+  read: Read,
+  { id, circleId }: Pick<Row<'swaps'>, 'id' | 'circleId'>,
+): Promise<LoadedSwap[]> {
+  const rows = await read.db
+    .selectFrom('swaps')
+    .selectAll()
+    .where((eb) => (circleId ? eb('circleId', '=', circleId) : eb('id', '=', id)))
+    .where('closedAt', 'is', null)
+    .orderBy('id')
+    .execute();
+  return loadSwaps(read, rows);
+}
+
+/** Closing one leg of a circle closes the others, so each is read again when its turn comes. */
+export async function* stillOpen(read: Read, swaps: { id: string }[]): AsyncGenerator<LoadedSwap> {
+  for (const { id } of swaps) yield* await linkedSwaps(read, { id, circleId: null });
 }

@@ -1,8 +1,9 @@
-import { REQUEST_LIFETIME, swapErrors } from '@puzzle-swap/domain/swaps';
+import { swapErrors } from '@puzzle-swap/domain/swaps';
 import type { Db, Row } from '../../db/tables/index.ts';
 import type { Write } from '../../kernel/context.ts';
 import { visibleTo } from '../items/visibility.ts';
 import { setAttachments } from '../photos/attachments.ts';
+import { postponeAfterReply } from './deadlines.ts';
 import { type LoadedSwap, pendingSwapsWith } from './queries.ts';
 import { updateSwap } from './transitions.ts';
 
@@ -48,7 +49,11 @@ export async function assertNotYetRequested(
   exceptSwapId?: string,
 ) {
   const others = await pendingSwapsWith(write, itemIds);
-  if (others.some((swap) => swap.requesterId === requesterId && swap.id !== exceptSwapId)) {
+  if (
+    others.some(
+      (swap) => swap.requesterId === requesterId && swap.id !== exceptSwapId && !swap.circleId,
+    )
+  ) {
     throw swapErrors.already_requested('requestedItemIds');
   }
 }
@@ -87,17 +92,8 @@ export async function saveTerms(write: Write, swapId: string, terms: Terms): Pro
   await holdSnapshotPhotos(write, swapId);
 }
 
-/** A request's 14 days start again whenever its owner replies. */
-export function deadlineAfterReply(swap: LoadedSwap, memberId: string, now: number): number | null {
-  return swap.state === 'pending' && memberId === swap.ownerId
-    ? now + REQUEST_LIFETIME
-    : swap.deadlineAt;
-}
-
 /** Makes the terms this member's, which only the other side can then accept. */
-export function signTerms(write: Write, swap: LoadedSwap, authorId: string): Promise<void> {
-  return updateSwap(write, swap.id, {
-    termsBy: authorId,
-    deadlineAt: deadlineAfterReply(swap, authorId, write.now),
-  });
+export async function signTerms(write: Write, swap: LoadedSwap, authorId: string): Promise<void> {
+  await updateSwap(write, swap.id, { termsBy: authorId });
+  await postponeAfterReply(write, swap, authorId);
 }

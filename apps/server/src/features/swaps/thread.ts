@@ -4,23 +4,29 @@ import type { Row } from '../../db/tables/index.ts';
 import type { Write } from '../../kernel/context.ts';
 import type { Channel } from '../../platform/hub.ts';
 import { newId } from '../../platform/ids.ts';
-import { blockedBy } from '../members/blocks.ts';
+import { hasBlocked } from '../members/blocks.ts';
 import { getUser } from '../members/queries.ts';
 import { memberCard } from '../members/views.ts';
-import { memberChannel, notify } from '../notifications/notifier.ts';
+import { memberChannel } from '../notifications/live.ts';
+import { notify } from '../notifications/notifier.ts';
 
 export type ThreadSignal = { type: 'message' } | { type: 'read'; memberId: string; seq: number };
 
 /** Keyed by swap. */
-export const threadChannel: Channel<ThreadSignal> = { name: 'thread' };
+export const threadChannel: Channel<ThreadSignal> = {
+  name: 'thread',
+  afterGap: { type: 'message' },
+};
 
-type Thread = Pick<Row<'swaps'>, 'id' | 'ownerId' | 'requesterId'>;
+type Thread = Pick<Row<'swaps'>, 'id' | 'ownerId' | 'requesterId' | 'circleId'>;
 
 interface NewMessage extends Pick<Row<'messages'>, 'senderId' | 'kind' | 'body'> {
   values?: SentenceValues;
   photoId?: string;
   /** It comes with another message, whose notification is enough. */
   quiet?: boolean;
+  /** It is old news to these members, who caused it or hear of it in another thread. */
+  knownTo?: string[];
 }
 
 /** Adds a message to a thread, and tells everyone in it who did not cause it. */
@@ -55,8 +61,10 @@ export async function postMessage(
 
   const name = senderId ? memberCard(await getUser(db, senderId)).displayName : '';
   for (const userId of [swap.ownerId, swap.requesterId]) {
-    const isMuted = kind !== 'system' && (await blockedBy(db, userId)).includes(senderId ?? '');
-    const isNews = userId !== senderId && !isMuted;
+    const isNews =
+      userId !== senderId &&
+      !message.knownTo?.includes(userId) &&
+      (kind === 'system' || !(await hasBlocked(db, userId, senderId ?? '')));
     await db
       .updateTable('swapParties')
       .set((eb) => ({ activityAt: now, unreadCount: eb('unreadCount', '+', isNews ? 1 : 0) }))
@@ -83,4 +91,27 @@ export async function announce(
   values?: SentenceValues,
 ): Promise<void> {
   await postMessage(write, swap, { kind: 'system', body: event, senderId: actorId, values });
+}
+
+/**
+ * For what happens to a whole circle, or to a swap on its own. A circle's member is in two of its
+ * threads, and is notified only of the one where they receive.
+ */
+export async function announceInEach(
+  write: Write,
+  swaps: Thread[],
+  event: SwapEvent,
+  { causedBy = '', values }: { causedBy?: string; values?: SentenceValues } = {},
+): Promise<void> {
+  const receivers = swaps.map((swap) => swap.requesterId);
+  for (const swap of swaps) {
+    const knownTo = [causedBy, ...receivers.filter((id) => id !== swap.requesterId)];
+    await postMessage(write, swap, {
+      kind: 'system',
+      body: event,
+      senderId: null,
+      values,
+      knownTo,
+    });
+  }
 }

@@ -10,13 +10,13 @@ import {
 } from '@puzzle-swap/domain/swaps';
 import type { Row } from '../../db/tables/index.ts';
 import type { Read } from '../../kernel/context.ts';
-import { loadUsers } from '../members/queries.ts';
+import { loadUsers, type User } from '../members/queries.ts';
 import { memberCard } from '../members/views.ts';
 import { signedPhoto } from '../photos/links.ts';
 import { getOwnSwap, type LoadedSwap, partyOf } from './queries.ts';
 
-export function canMessage(swap: LoadedSwap, now: number): boolean {
-  return swap.closedAt === null || now < swap.closedAt + CLOSED_THREAD_WRITABLE_FOR;
+export function canMessage(swap: LoadedSwap, partner: User, now: number): boolean {
+  return partner.status === 'active' && now < (swap.closedAt ?? now) + CLOSED_THREAD_WRITABLE_FOR;
 }
 
 export function isInReviewWindow(swap: LoadedSwap, now: number): boolean {
@@ -28,8 +28,9 @@ export function messageView(
   message: Row<'messages'>,
   parties: Row<'swapParties'>[],
 ): Message {
-  const { id, swapId, seq, senderId, kind, body } = message;
-  const photo = message.photoId ? signedPhoto(read, message.photoId) : null;
+  const { id, swapId, seq, senderId, kind } = message;
+  const removed = message.removed === 1;
+  const photo = message.photoId && !removed ? signedPhoto(read, message.photoId) : null;
   const readers = parties.filter((party) => party.userId === senderId || party.readSeq >= seq);
   return {
     id,
@@ -37,7 +38,8 @@ export function messageView(
     seq,
     senderId,
     kind,
-    body,
+    body: removed ? '' : message.body,
+    removed,
     values: message.valuesJson ? JSON.parse(message.valuesJson) : {},
     photo,
     photoUrl: photo?.url ?? null,
@@ -77,7 +79,7 @@ export async function swapViews(
     .execute();
 
   return swaps.map((swap) => {
-    const party = partyOf(swap, viewerId);
+    const [party, partner] = [partyOf(swap, viewerId), user(partnerOf(swap, viewerId))];
     const lastMessage = lastMessages.find((message) => message.swapId === swap.id);
     if (!lastMessage) throw new Error(`Swap ${swap.id} has no message`);
     return {
@@ -85,7 +87,7 @@ export async function swapViews(
       requesterId: swap.requesterId,
       ownerId: swap.ownerId,
       participants: [swap.requesterId, swap.ownerId],
-      partner: memberCard(user(partnerOf(swap, viewerId))),
+      partner: memberCard(partner),
       requestedItemIds: swap.requestedItemIds,
       offeredItemIds: swap.offeredItemIds,
       requestedItems: snapshotViews(read, swap, 'requested'),
@@ -93,10 +95,12 @@ export async function swapViews(
       state: swap.state,
       version: swap.version,
       termsBy: swap.termsBy,
+      circleId: swap.circleId,
+      disputed: swap.disputedAt !== null,
       shippedBy: swap.shippedBy,
       receivedBy: swap.receivedBy,
-      allowedActions: allowedActions(swap, viewerId),
-      canMessage: canMessage(swap, now),
+      allowedActions: allowedActions(swap, viewerId, partner),
+      canMessage: canMessage(swap, partner, now),
       canReview: isInReviewWindow(swap, now) && !party.reviewed,
       unreadCount: party.unreadCount,
       lastMessage: messageView(read, lastMessage, swap.parties),

@@ -1,0 +1,108 @@
+import { errors, type ParsedInput } from '@puzzle-swap/domain/core';
+import { isRuling, type moderationApi, moderationErrors } from '@puzzle-swap/domain/moderation';
+import { TOPIC_CODES } from '@puzzle-swap/domain/notifications';
+import type { Row } from '../../db/tables/index.ts';
+import type { Write } from '../../kernel/context.ts';
+import { newId } from '../../platform/ids.ts';
+import { getUser } from '../members/queries.ts';
+import { notify } from '../notifications/notifier.ts';
+import { caseView, getReport, isDisputed } from './cases.ts';
+import { canUndo, MEASURES } from './measures.ts';
+
+type Request = ParsedInput<typeof moderationApi.decide>['body'];
+
+function subjectOf(report: Row<'reports'>, { action, blamedId }: Request): string | null {
+  if (blamedId && blamedId !== report.subjectId && blamedId !== report.partnerId)
+    throw errors.invalid_input('blamedId');
+  if (action === 'cancel_swap') return blamedId ?? null;
+  if (action === 'suspend_user') return blamedId ?? report.subjectId;
+  return action === 'dismiss' || action === 'complete_swap' ? null : report.subjectId;
+}
+
+async function tell(write: Write, subjectId: string | null): Promise<void> {
+  if (subjectId && (await getUser(write.db, subjectId)).status !== 'deleting')
+    await notify(write, subjectId, TOPIC_CODES.decisions);
+}
+
+export async function decide(
+  write: Write,
+  moderatorId: string,
+  reportId: string,
+  request: Request,
+): Promise<void> {
+  const { db, now } = write;
+  const { action, reason } = request;
+  const report = await getReport(db, moderatorId, reportId);
+  const { allowedActions, evidence } = await caseView(write, report);
+  if (!allowedActions.includes(action)) throw moderationErrors.already_decided();
+
+  const subjectId = subjectOf(report, request);
+  await MEASURES[action].apply(write, report, { reason, subjectId });
+  await db
+    .insertInto('decisions')
+    .values({
+      id: newId('d'),
+      reportId,
+      moderatorId,
+      subjectId,
+      action,
+      title: evidence?.title ?? '',
+      reason,
+      createdAt: now,
+    })
+    .execute();
+  await tell(write, subjectId);
+
+  // A disputed swap stays in the queue until it has its ruling.
+  if (await isDisputed(db, report.targetId)) return;
+  await db
+    .updateTable('reports')
+    .set({ state: action === 'dismiss' ? 'dismissed' : 'actioned', closedAt: now })
+    .where((eb) => {
+      const itself = eb('id', '=', reportId);
+      // An action answers everyone who reported the same thing. A dismissal answers one complaint.
+      return action === 'dismiss'
+        ? itself
+        : itself.or(eb.and({ targetId: report.targetId, state: 'open' }));
+    })
+    .execute();
+}
+
+/** Returns the id of the report, which is open again once nothing stands on it. */
+export async function undoDecision(
+  write: Write,
+  moderatorId: string,
+  id: string,
+  undoReason: string,
+): Promise<string> {
+  const { db } = write;
+  const decision = await db
+    .selectFrom('decisions')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => errors.not_found());
+  const report = await getReport(db, moderatorId, decision.reportId);
+  if (!canUndo(decision)) throw moderationErrors.cannot_undo();
+
+  await db
+    .updateTable('decisions')
+    .set({ undoneBy: moderatorId, undoReason })
+    .where('id', '=', id)
+    .execute();
+  const standing = await db
+    .selectFrom('decisions')
+    .select('id')
+    .where('reportId', '=', report.id)
+    .where('undoneBy', 'is', null)
+    .executeTakeFirst();
+  if (!standing && !isRuling(decision.action)) {
+    await db
+      .updateTable('reports')
+      .set({ state: 'open', closedAt: null })
+      .where('id', '=', report.id)
+      .execute();
+  }
+  await MEASURES[decision.action].undo?.(write, report, decision.subjectId ?? '');
+  await tell(write, decision.subjectId);
+  return report.id;
+}
