@@ -15,13 +15,13 @@
     <style>
       html {
         --paper: #fbf7f0;
-        --focus: #1f6f63;
+        --ink: #26211c;
         background: var(--paper);
       }
       @media (prefers-color-scheme: dark) {
         html {
           --paper: #191612;
-          --focus: #6fc7b6;
+          --ink: #f4eee4;
         }
       }
       html,
@@ -34,6 +34,12 @@
       }
       #root {
         display: flex;
+      }
+      /* Two tones show on any ground. Drawn inside, so that no card or list clips it. */
+      :focus-visible:not(input, textarea) {
+        outline: 2px solid var(--ink);
+        outline-offset: -2px;
+        box-shadow: inset 0 0 0 4px var(--paper);
       }
     </style>
   </head>

@@ -1,1 +1,2 @@
+export { CrashScreen as ErrorBoundary } from '@/shell/CrashScreen';
 export { Root as default } from '@/shell/Root';

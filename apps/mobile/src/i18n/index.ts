@@ -1,5 +1,6 @@
 import 'intl-pluralrules';
 import { type Language, languageSchema } from '@puzzle-swap/domain/members';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
@@ -13,10 +14,23 @@ declare module 'i18next' {
   }
 }
 
+const KEY = 'language';
+
+const isLanguage = (code: unknown): code is Language => languageSchema.safeParse(code).success;
+
+const deviceLanguage = () =>
+  getLocales()
+    .map(({ languageCode }) => languageCode)
+    .find(isLanguage) ?? 'en';
+
+if (Platform.OS === 'web') {
+  i18next.on('languageChanged', (language) => {
+    document.documentElement.lang = language;
+  });
+}
+
 void i18next.use(initReactI18next).init({
-  lng:
-    getLocales().find((locale) => languageSchema.safeParse(locale.languageCode).success)
-      ?.languageCode ?? 'en',
+  lng: deviceLanguage(),
   fallbackLng: 'en',
   resources: { en: { translation: en }, fr: { translation: fr } },
   initAsync: false,
@@ -24,9 +38,15 @@ void i18next.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
+/** Remembered for the device, so that it also holds before signing in and after signing out. */
 export function setLanguage(language: Language): void {
-  if (Platform.OS === 'web') document.documentElement.lang = language;
   void i18next.changeLanguage(language);
+  void AsyncStorage.setItem(KEY, language);
+}
+
+export async function restoreLanguage(): Promise<void> {
+  const remembered = await AsyncStorage.getItem(KEY);
+  if (isLanguage(remembered)) await i18next.changeLanguage(remembered);
 }
 
 export function useLanguage(): Language {

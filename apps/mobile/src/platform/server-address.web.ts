@@ -2,3 +2,5 @@
 export function serverUrl(): string {
   return window.location.origin;
 }
+
+export async function restoreServerUrl(): Promise<void> {}

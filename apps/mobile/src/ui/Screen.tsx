@@ -1,12 +1,16 @@
-import { router } from 'expo-router';
+import { router, useFocusEffect, useNavigation } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
+import { LeaveGuard } from './LeaveGuard';
 import { Text } from './Text';
 import { COLUMN_WIDTH, makeStyles, space, type Tone } from './theme';
+
+/** How far down the window screens start, below the status bar and any banner. */
+export const ScreenTop = createContext(0);
 
 /** A screen opened from a link has nothing behind it, so it goes home instead. */
 export function goBack(): void {
@@ -18,6 +22,15 @@ export function BackButton({ ground }: { ground?: Tone }) {
   const { t } = useTranslation();
   return (
     <IconButton icon={ChevronLeft} label={t('common.back')} ground={ground} onPress={goBack} />
+  );
+}
+
+/** Names the browser's tab and history entry after the screen in front. */
+function useWindowTitle(title: string): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS === 'web') document.title = title ? `${title} · Puzzle Swap` : 'Puzzle Swap';
+    }, [title]),
   );
 }
 
@@ -33,6 +46,8 @@ interface ScreenProps {
   scroll?: boolean;
   /** Lets a grid use a wide window. */
   wide?: boolean;
+  /** For a form: whether to ask before leaving. */
+  dirty?: boolean;
   children: ReactNode;
 }
 
@@ -43,16 +58,22 @@ export function Screen({
   footer,
   scroll = true,
   wide,
+  dirty,
   children,
 }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const column = [styles.column, wide && styles.wide];
-  const bottomInset = root ? 0 : insets.bottom;
+  // The tab bar already clears the home indicator.
+  const bottomInset = useNavigation().getState()?.type === 'tab' ? 0 : insets.bottom;
+  useWindowTitle(typeof title === 'string' ? title : '');
   return (
     <KeyboardAvoidingView
+      role="main"
       behavior="padding"
-      style={[styles.screen, { paddingTop: insets.top, paddingBottom: footer ? 0 : bottomInset }]}
+      // The keyboard may cover the home indicator's margin.
+      keyboardVerticalOffset={use(ScreenTop) - bottomInset}
+      style={styles.screen}
     >
       {title !== undefined && (
         <View style={[column, styles.header, root && styles.rootHeader]}>
@@ -78,10 +99,13 @@ export function Screen({
         <View style={[column, styles.fill]}>{children}</View>
       )}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset }]}>
+        <View style={styles.footer}>
           <View style={[styles.column, styles.footerContent]}>{footer}</View>
         </View>
       ) : null}
+      {/* Not a padding, which KeyboardAvoidingView would replace with its own. */}
+      <View style={[Boolean(footer) && styles.belowFooter, { height: bottomInset }]} />
+      {dirty !== undefined && <LeaveGuard dirty={dirty} />}
     </KeyboardAvoidingView>
   );
 }
@@ -95,5 +119,6 @@ const useStyles = makeStyles((colors) => ({
   rootHeader: { minHeight: 76, gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.xl },
   content: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingTop: space.sm },
   footer: { backgroundColor: colors.card, borderTopColor: colors.line, borderTopWidth: 1 },
+  belowFooter: { backgroundColor: colors.card },
   footerContent: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
 }));

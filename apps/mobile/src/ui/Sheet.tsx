@@ -25,18 +25,25 @@ export function Sheet({ title, onClose, dirty, footer, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
   const [asking, setAsking] = useState(false);
+  const margins = {
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
   const dismiss = dirty ? () => setAsking(true) : onClose;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       animationType="fade"
       aria-label={title}
       onRequestClose={dismiss}
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={wide ? 0 : -insets.bottom}
         style={[styles.scrim, wide && styles.centred, { paddingTop: insets.top + space.xl }]}
       >
         <View
@@ -45,7 +52,10 @@ export function Sheet({ title, onClose, dirty, footer, children }: SheetProps) {
           onStartShouldSetResponder={() => true}
           onResponderRelease={dismiss}
         />
-        <View style={[styles.sheet, wide ? styles.dialog : { paddingBottom: insets.bottom }]}>
+        <View
+          onAccessibilityEscape={dismiss}
+          style={[styles.sheet, wide ? styles.dialog : margins]}
+        >
           <Row justify="space-between" style={styles.header}>
             <Text variant="heading">{title}</Text>
             <IconButton icon={X} label={t('common.close')} onPress={dismiss} />

@@ -26,14 +26,18 @@ export function useSchemaForm<Values extends object, S extends z.ZodType>(
   const { schema, toInput = (values) => values } = options;
   const [errorText, fieldErrorText] = [useErrorText(), useFieldErrorText()];
   const [refused, setRefused] = useState<{ error: unknown; values: Values }>();
+  const [saved, setSaved] = useState(defaultValues);
 
   const form = useForm({
     defaultValues,
     async onSubmit({ value: values }) {
       setRefused(undefined);
       const { value, fields } = validate(schema, toInput(values));
-      if (!fields)
-        await options.onSubmit(value, values).catch((error) => setRefused({ error, values }));
+      if (fields) return;
+      await options.onSubmit(value, values).then(
+        () => setSaved(values),
+        (error) => setRefused({ error, values }),
+      );
     },
   });
   const { values, isSubmitting, submissionAttempts } = useStore(form.store, (state) => state);
@@ -61,7 +65,7 @@ export function useSchemaForm<Values extends object, S extends z.ZodType>(
     submit: () => void (form.state.isSubmitting || form.handleSubmit()),
     isSubmitting,
     /** Whether leaving now would lose something. */
-    isDirty: !evaluate(values, defaultValues),
+    isDirty: !isSubmitting && !evaluate(values, saved),
     hasFieldErrors: Object.keys(own).length > 0 || blamesAField,
     /** A failure that belongs to no field, to show beside the submit button. */
     failure: refused && !blamesAField ? errorText(refused.error) : undefined,

@@ -1,0 +1,4 @@
+/** The web app belongs to the club that serves it. */
+export function ServerField() {
+  return null;
+}

@@ -1,0 +1,65 @@
+import { swapBetween } from '../apps/server/src/testing/community.ts';
+import { PASSWORD } from '../apps/server/src/testing/member.ts';
+import { field, press, shown } from './support/steps.ts';
+import { expect, test } from './support/test.ts';
+
+async function signIn(page, { email }) {
+  await press(page, 'Sign in');
+  await field(page, 'E-mail address').fill(email);
+  await field(page, 'Password').fill(PASSWORD);
+  await press(page, 'Sign in');
+}
+
+test('a link to an item opens after signing in, and Back leads to the Table', async ({
+  community,
+  open,
+}) => {
+  const [camille, noe] = [await community.join('Camille'), await community.join('Noé')];
+  const item = await noe.addItem();
+  const page = await open(null, `items/${item.id}`);
+  await signIn(page, camille);
+  await expect(page.getByRole('heading', { name: 'Alpine lake' })).toBeVisible();
+  await expect(page).toHaveURL(`items/${item.id}`);
+  await press(page, 'Back');
+  await expect(page.getByRole('heading', { name: 'The table' })).toBeVisible();
+});
+
+test('a link to a thread outlasts an expired sign-in', async ({ community, open }) => {
+  const camille = await community.join('Camille');
+  const { swap } = await swapBetween(camille, await community.join('Noé'));
+  const page = await open(camille, '../health');
+  await page.context().clearCookies();
+  await page.goto(`swaps/${swap.id}`);
+  await signIn(page, camille);
+  await expect(field(page, 'Message')).toBeVisible();
+  await expect(page).toHaveURL(`swaps/${swap.id}`);
+});
+
+test('the link to account deletion is followed once, not by the next member', async ({
+  community,
+  open,
+}) => {
+  const [camille, noe] = [await community.join('Camille'), await community.join('Noé')];
+  const page = await open(null, 'delete-account');
+  await signIn(page, camille);
+  await expect(page).toHaveURL('delete-account');
+  await page.getByRole('textbox').fill('DELETE');
+  await press(page, /Delete/);
+  await signIn(page, noe);
+  await expect(page.getByRole('heading', { name: 'The table' })).toBeVisible();
+});
+
+test('a guest keeps the language of the last member on this device', async ({
+  community,
+  open,
+}) => {
+  const page = await open(await community.join('Camille', { language: 'fr' }), 'profile');
+  await expect(shown(page, 'Se déconnecter')).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  await page.context().clearCookies();
+  await page.reload();
+  await expect(page).toHaveURL('welcome');
+  await page.reload();
+  await expect(shown(page, 'Se connecter')).toBeVisible();
+  await expect(page.locator('html')).toHaveAttribute('lang', 'fr');
+});
