@@ -6,6 +6,9 @@ import Package from 'lucide-react-native/icons/package';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { StandingBanner } from '@/features/members/StandingBanner';
+import { useOpenReports } from '@/features/moderation/use-open-reports';
+import { useUnreadCount } from '@/features/notifications/use-unread-topic';
 import { useApiQuery } from '@/platform/queries';
 import { Icon } from '@/ui/Icon';
 import { CountBadge } from '@/ui/Tag';
@@ -27,6 +30,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { data: badges } = useApiQuery(swapsApi.badges, {});
   const counts: Record<string, number> = {
     swaps: badges ? badges.incoming + badges.outgoing + badges.past : 0,
+    profile: useOpenReports() + useUnreadCount('decisions'),
   };
   return (
     <View
@@ -69,6 +73,12 @@ export function MemberTabs() {
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, tabBarPosition }}
+      screenLayout={({ children }) => (
+        <>
+          {children}
+          <StandingBanner />
+        </>
+      )}
     />
   );
 }

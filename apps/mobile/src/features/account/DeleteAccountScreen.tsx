@@ -1,7 +1,9 @@
 import { accountApi, DELETE_WORD } from '@puzzle-swap/domain/account';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { SignInForm } from '@/features/auth/CredentialsScreen';
 import { call } from '@/platform/api';
-import { signOut } from '@/platform/session';
+import { signOut, useSession } from '@/platform/session';
 import { Button } from '@/ui/Button';
 import { ErrorText } from '@/ui/Field';
 import { Screen } from '@/ui/Screen';
@@ -9,12 +11,15 @@ import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { useSchemaForm } from '@/ui/use-schema-form';
 
-export function DeleteAccountScreen() {
+function DeleteAccountForm() {
   const { t } = useTranslation();
   const form = useSchemaForm({
     defaultValues: { confirm: '' },
     schema: accountApi.remove.body,
-    onSubmit: (body) => call(accountApi.remove, { body }).then(signOut),
+    onSubmit: (body) =>
+      call(accountApi.remove, { body })
+        .then(signOut)
+        .then(() => router.replace('/')),
   });
   const footer = (
     <>
@@ -37,6 +42,18 @@ export function DeleteAccountScreen() {
         autoCapitalize="characters"
         autoCorrect={false}
       />
+    </Screen>
+  );
+}
+
+/** Also a plain web link, for someone who no longer has the app. */
+export function DeleteAccountScreen() {
+  const { t } = useTranslation();
+  if (useSession((session) => session.me)) return <DeleteAccountForm />;
+  return (
+    <Screen title={t('account.title')}>
+      <Text>{t('account.signInFirst')}</Text>
+      <SignInForm />
     </Screen>
   );
 }

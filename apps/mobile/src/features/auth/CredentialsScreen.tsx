@@ -1,68 +1,84 @@
-import { authApi, PASSWORD_LIMITS } from '@puzzle-swap/domain/auth';
-import { router } from 'expo-router';
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState } from 'react';
+import { authApi } from '@puzzle-swap/domain/auth';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { LegalLinks } from '@/features/legal/LegalLinks';
 import { useLanguage } from '@/i18n';
 import { callAsGuest, startSession } from '@/platform/session';
-import { Button, IconButton } from '@/ui/Button';
+import { Button } from '@/ui/Button';
 import { ErrorText } from '@/ui/Field';
+import { Column } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { useSchemaForm } from '@/ui/use-schema-form';
+import { EmailField, PasswordField } from './fields';
+import { useCommunity } from './use-community';
 
-function CredentialsScreen({ action }: { action: 'signIn' | 'signUp' }) {
+type Action = 'signIn' | 'signUp';
+
+function CredentialsForm({ action }: { action: Action }) {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const [shown, setShown] = useState(false);
+  const [language, community] = [useLanguage(), useCommunity().data];
+  const { invitation = '' } = useLocalSearchParams<{ invitation?: string }>();
   const isNew = action === 'signUp';
   const form = useSchemaForm({
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: '', password: '', invitation },
     schema: authApi[action].body,
     toInput: (values) => ({ ...values, language }),
     onSubmit: async (body) => startSession(await callAsGuest(authApi[action], { body })),
   });
+  const { email } = form.values;
+  return (
+    <>
+      <EmailField {...form.text('email')} hint={isNew ? t('auth.emailHint') : undefined} />
+      <PasswordField {...form.text('password')} isNew={isNew} onSubmitEditing={form.submit} />
+      {isNew && (community?.invitationOnly || form.errorOf('invitation')) && (
+        <TextField
+          {...form.text('invitation')}
+          label={t('auth.invitation')}
+          hint={t('auth.invitationHint')}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      )}
+      <ErrorText>{form.failure}</ErrorText>
+      <Button label={t(`auth.${action}`)} busy={form.isSubmitting} onPress={form.submit} />
+      {!isNew && community?.sendsMail && (
+        <Button
+          kind="soft"
+          label={t('auth.useCode')}
+          onPress={() => router.push({ pathname: '/sign-in-code', params: { email } })}
+        />
+      )}
+      <Column gap="none">
+        {!isNew && (
+          <Button
+            kind="plain"
+            label={t('auth.forgot')}
+            onPress={() => router.push({ pathname: '/reset-password', params: { email } })}
+          />
+        )}
+        <Button
+          kind="plain"
+          label={t(isNew ? 'auth.haveAccount' : 'auth.signUp')}
+          onPress={() => router.replace(isNew ? '/sign-in' : '/sign-up')}
+        />
+      </Column>
+      {isNew && <LegalLinks />}
+    </>
+  );
+}
+
+function CredentialsScreen({ action }: { action: Action }) {
+  const { t } = useTranslation();
   return (
     <Screen title="">
       <Text variant="title">{t(`auth.${action}Title`)}</Text>
-      <TextField
-        {...form.text('email')}
-        label={t('auth.email')}
-        hint={isNew ? t('auth.emailHint') : undefined}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      <TextField
-        {...form.text('password')}
-        label={t('auth.password')}
-        hint={isNew ? t('auth.passwordHint', PASSWORD_LIMITS) : undefined}
-        secureTextEntry={!shown}
-        autoCapitalize="none"
-        autoComplete={isNew ? 'new-password' : 'current-password'}
-        onSubmitEditing={form.submit}
-        trailing={
-          <IconButton
-            icon={shown ? EyeOff : Eye}
-            tone="muted"
-            label={t(shown ? 'auth.hide' : 'auth.show')}
-            onPress={() => setShown(!shown)}
-          />
-        }
-      />
-      <ErrorText>{form.failure}</ErrorText>
-      <Button label={t(`auth.${action}`)} busy={form.isSubmitting} onPress={form.submit} />
-      <Button
-        kind="plain"
-        label={t(isNew ? 'auth.haveAccount' : 'auth.signUp')}
-        onPress={() => router.replace(isNew ? '/sign-in' : '/sign-up')}
-      />
+      <CredentialsForm action={action} />
     </Screen>
   );
 }
 
+export const SignInForm = () => <CredentialsForm action="signIn" />;
 export const SignInScreen = () => <CredentialsScreen action="signIn" />;
 export const SignUpScreen = () => <CredentialsScreen action="signUp" />;

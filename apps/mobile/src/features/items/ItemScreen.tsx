@@ -5,8 +5,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { BlockButton } from '@/features/blocks/BlockButton';
+import { ItemFacts } from '@/features/imports/ItemFacts';
 import { MemberRow } from '@/features/members/MemberRow';
+import { SafetyMenu } from '@/features/moderation/SafetyMenu';
 import { PhotoViewer } from '@/features/photos/PhotoViewer';
 import { RequestSheet } from '@/features/swaps/RequestSheet';
 import { useMe } from '@/platform/account';
@@ -100,6 +101,7 @@ function ItemDetail({ item }: { item: Item }) {
           </Row>
           {item.missingNote ? <Text tone="attention">{item.missingNote}</Text> : null}
           {item.description ? <Text>{item.description}</Text> : null}
+          <ItemFacts item={item} />
           {!isOwn && (
             <Card>
               <MemberRow member={{ ...item.owner, city: whereIs(t, item) }} />
@@ -109,7 +111,7 @@ function ItemDetail({ item }: { item: Item }) {
       </ScrollView>
       <View style={styles.back}>
         <BackButton ground="card" />
-        <BlockButton leave member={item.owner} />
+        <SafetyMenu leave member={item.owner} about={{ type: 'item', id: item.id }} />
       </View>
       {requesting && <RequestSheet item={item} onClose={() => setRequesting(false)} />}
     </Screen>

@@ -14,7 +14,10 @@ export function MemberRow({ member, compact }: { member: MemberCard; compact?: b
   const lines = compact ? 1 : undefined;
   const { t } = useTranslation();
   return (
-    <Tappable onPress={() => router.push(`/users/${member.id}`)}>
+    <Tappable
+      disabled={member.status !== 'active'}
+      onPress={() => router.push(`/users/${member.id}`)}
+    >
       <Row gap="md">
         <Avatar name={nameOf(t, member)} url={member.avatarUrl} />
         <Column fill gap="none">

@@ -1,7 +1,7 @@
 import { isApiError } from '@puzzle-swap/domain/core';
 import { membersApi } from '@puzzle-swap/domain/members';
 import { useLocalSearchParams } from 'expo-router';
-import { BlockButton } from '@/features/blocks/BlockButton';
+import { SafetyMenu } from '@/features/moderation/SafetyMenu';
 import { useApiQuery } from '@/platform/queries';
 import { Screen } from '@/ui/Screen';
 import { Unloaded } from '@/ui/States';
@@ -11,7 +11,7 @@ export function ProfileScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const profile = useApiQuery(membersApi.profile, { params: { id } });
   return (
-    <Screen title="" actions={profile.data && <BlockButton leave member={profile.data} />}>
+    <Screen title="" actions={profile.data && <SafetyMenu leave member={profile.data} />}>
       {profile.data && !isApiError(profile.error, 'not_found') ? (
         <>
           <ProfileHeader member={profile.data} />

@@ -5,13 +5,16 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ItemRow } from '@/features/items/ItemRow';
+import { ReportButton } from '@/features/moderation/ReportButton';
 import { Stars } from '@/features/reviews/Stars';
+import { useMe } from '@/platform/account';
 import { useApiPages, useApiQuery } from '@/platform/queries';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Column, Row } from '@/ui/Layout';
 import { Avatar } from '@/ui/Picture';
 import { Unloaded } from '@/ui/States';
+import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 import { nameOf, standingOf } from './labels';
 
@@ -58,9 +61,13 @@ function Section<T>({ title, empty, query, children }: SectionProps<T>) {
 export function ProfileSections({ id }: { id: string }) {
   const { t } = useTranslation();
   const input = { params: { id }, query: {} };
-  const partners = useApiQuery(reviewsApi.history, input).data?.partnerCount;
+  const me = useMe();
+  const { partnerCount: partners, failedCount } = useApiQuery(reviewsApi.history, input).data ?? {};
   return (
     <>
+      {failedCount ? (
+        <Tag kind="attention" label={t('members.failed', { count: failedCount })} />
+      ) : null}
       <Section
         title={t('members.reviews')}
         empty={t('members.noReviews')}
@@ -68,9 +75,14 @@ export function ProfileSections({ id }: { id: string }) {
       >
         {(review) => (
           <Card key={review.id}>
-            <Row wrap justify="space-between">
-              <Text variant="strong">{nameOf(t, review.author)}</Text>
-              <Stars value={review.stars} />
+            <Row>
+              <Column fill gap="xs">
+                <Text variant="strong">{nameOf(t, review.author)}</Text>
+                <Stars value={review.stars} />
+              </Column>
+              {review.authorId !== me.id && (
+                <ReportButton target={{ type: 'review', id: review.id }} />
+              )}
             </Row>
             {review.comment ? <Text>{review.comment}</Text> : null}
           </Card>

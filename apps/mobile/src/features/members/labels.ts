@@ -7,6 +7,7 @@ export const LANGUAGE_OPTIONS = [
 ];
 
 export function standingOf(t: TFunction, member: MemberCard): string {
+  if (member.status === 'suspended') return t('members.suspended');
   const average = averageRating(member);
   const rating = average === null ? t('members.new') : t('members.rating', { average });
   return [rating, t('members.swaps', { count: member.completedSwaps }), member.city]

@@ -33,6 +33,7 @@ export function ReviewSheet({ swap, onClose }: { swap: Swap; onClose(): void }) 
   return (
     <Sheet
       title={t('reviews.title', { name: nameOf(t, swap.partner) })}
+      dirty={form.values.comment !== ''}
       onClose={onClose}
       footer={footer}
     >

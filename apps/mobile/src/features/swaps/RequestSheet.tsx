@@ -38,7 +38,12 @@ export function RequestSheet({ item, onClose }: { item: ItemCard; onClose(): voi
     </>
   );
   return (
-    <Sheet title={t('swaps.requestTitle', { title: item.title })} onClose={onClose} footer={footer}>
+    <Sheet
+      title={t('swaps.requestTitle', { title: item.title })}
+      dirty={form.values.message !== ''}
+      onClose={onClose}
+      footer={footer}
+    >
       <ItemPicker
         {...form.control('offeredItemIds')}
         ownerId={me.id}

@@ -3,6 +3,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AddToBox } from '@/features/imports/AddToBox';
+import { ReportSheet } from '@/features/moderation/ReportSheet';
 import { ReviewSheet } from '@/features/reviews/ReviewSheet';
 import { useErrorText } from '@/i18n/errors';
 import { keyOf, useApiMutation, useIsOnline } from '@/platform/queries';
@@ -34,7 +36,7 @@ export function SwapActions({ swap }: { swap: Swap }) {
   const [errorText, isOnline] = [useErrorText(), useIsOnline()];
   const client = useQueryClient();
   const act = useApiMutation(swapsApi.act, { invalidates: SWAP_VIEWS });
-  const [sheet, setSheet] = useState<'propose' | 'review'>();
+  const [sheet, setSheet] = useState<'propose' | 'review' | 'problem'>();
   const [asking, setAsking] = useState<{ action: Final; version: number }>();
 
   function run(body: { action: SwapAction; version: number }): void {
@@ -70,12 +72,25 @@ export function SwapActions({ swap }: { swap: Swap }) {
           ))}
         </Row>
       )}
+      {swap.state === 'shipped_partial' && !swap.disputed && (
+        <Button
+          kind="plain"
+          label={t('moderation.report.swap')}
+          disabled={!isOnline}
+          style={styles.action}
+          onPress={() => setSheet('problem')}
+        />
+      )}
       {swap.canReview && <Button label={t('reviews.leave')} onPress={() => setSheet('review')} />}
+      <AddToBox swap={swap} />
       <ErrorText>
         {isOnline ? (act.error ? errorText(act.error) : undefined) : t('common.needsNetwork')}
       </ErrorText>
       {sheet === 'propose' && <ProposeSheet swap={swap} onClose={() => setSheet(undefined)} />}
       {sheet === 'review' && <ReviewSheet swap={swap} onClose={() => setSheet(undefined)} />}
+      {sheet === 'problem' && (
+        <ReportSheet target={{ type: 'swap', id: swap.id }} onClose={() => setSheet(undefined)} />
+      )}
       {asking && (
         <Confirm
           title={t(`swaps.actions.${asking.action}`)}

@@ -13,11 +13,12 @@ import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { makeStyles, radius } from '@/ui/theme';
 import { SwapActions } from './SwapActions';
-import { nextStep, sidesOf } from './sentences';
+import { deadlineText, nextStep, sidesOf } from './sentences';
 
 const STEPS: SwapState[] = ['pending', 'accepted', 'shipped_partial', 'completed'];
 
-function Side({ label, items }: { label: string; items: SwapItem[] }) {
+/** `live` is false when the items' own pages would not open. */
+function Side({ label, items, live = true }: { label: string; items: SwapItem[]; live?: boolean }) {
   const { t } = useTranslation();
   return (
     <Column fill gap="xs" align="center" style={{ alignSelf: 'flex-start' }}>
@@ -30,6 +31,7 @@ function Side({ label, items }: { label: string; items: SwapItem[] }) {
           <Tappable
             key={item.id}
             aria-label={item.title}
+            disabled={!live}
             onPress={() => router.push(`/items/${item.id}`)}
           >
             <Picture photo={item.photo} side={items.length > 2 ? 44 : 56} />
@@ -53,7 +55,7 @@ export function SwapSummary({ swap }: { swap: Swap }) {
       <Row gap="xs">
         <Side label={t('swaps.give')} items={give} />
         <Icon glyph={ArrowLeftRight} />
-        <Side label={t('swaps.get')} items={get} />
+        <Side label={t('swaps.get')} items={get} live={swap.partner.status === 'active'} />
       </Row>
       {reached >= 0 && (
         <Row gap="xs" align="flex-start">
@@ -71,7 +73,7 @@ export function SwapSummary({ swap }: { swap: Swap }) {
         <Text variant="strong">{nextStep(t, swap, me.id)}</Text>
         {swap.deadlineAt && (
           <Text variant="small" tone="muted">
-            {t('swaps.expires', { date: new Date(swap.deadlineAt) })}
+            {deadlineText(t, swap)}
           </Text>
         )}
       </Column>

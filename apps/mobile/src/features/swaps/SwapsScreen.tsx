@@ -29,7 +29,7 @@ import { messageText } from './sentences';
 function SwapRow({ swap }: { swap: Swap }) {
   const { t } = useTranslation();
   const me = useMe();
-  const yourTurn = isTurnOf(swap, me.id);
+  const yourTurn = isTurnOf(swap, me.id, swap.partner);
   return (
     <Card style={{ marginBottom: space.sm }} onPress={() => router.push(`/swaps/${swap.id}`)}>
       <Row gap="md">

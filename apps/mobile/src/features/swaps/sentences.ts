@@ -1,6 +1,12 @@
 import type { Message } from '@puzzle-swap/domain/chat';
 import type { SentenceValues } from '@puzzle-swap/domain/core';
-import { isTurnOf, mustShip, SWAP_EVENTS, type Swap } from '@puzzle-swap/domain/swaps';
+import {
+  isTurnOf,
+  MEMBER_EVENTS,
+  mustShip,
+  SWAP_EVENTS,
+  type Swap,
+} from '@puzzle-swap/domain/swaps';
 import type { TFunction } from 'i18next';
 import { nameOf } from '@/features/members/labels';
 
@@ -10,17 +16,18 @@ export function eventText(
   values: SentenceValues,
   isOwn = false,
 ): string {
-  const event = SWAP_EVENTS.find((known) => known === code);
-  const blanks = { name: String(values.name), title: String(values.title) };
-  if (!event) return t('chat.newMessage', blanks);
-  const hasAuthor =
-    event !== 'closed' && event !== 'completed' && event !== 'expired' && event !== 'item_taken';
-  return isOwn && hasAuthor
-    ? t(`swaps.ownEvents.${event}`, blanks)
-    : t(`swaps.events.${event}`, blanks);
+  const blanks = {
+    name: String(values.name),
+    title: String(values.title),
+    reason: String(values.reason),
+  };
+  const own = isOwn && MEMBER_EVENTS.find((known) => known === code);
+  if (own) return t(`swaps.ownEvents.${own}`, blanks);
+  return t(`swaps.events.${SWAP_EVENTS.find((known) => known === code) ?? 'unknown'}`, blanks);
 }
 
 export function messageText(t: TFunction, message: Message, swap: Swap): string {
+  if (message.removed) return t('moderation.removed');
   if (message.kind !== 'system') return message.body || t('photos.photo');
   const isOwn = message.senderId !== null && message.senderId !== swap.partner.id;
   return eventText(t, message.body, { ...message.values, name: nameOf(t, swap.partner) }, isOwn);
@@ -29,13 +36,27 @@ export function messageText(t: TFunction, message: Message, swap: Swap): string 
 /** What happens next, and whose move it is. */
 export function nextStep(t: TFunction, swap: Swap, memberId: string): string {
   const name = nameOf(t, swap.partner);
-  const yours = isTurnOf(swap, memberId);
+  const yours = isTurnOf(swap, memberId, swap.partner);
+  if (swap.disputed) return t('swaps.next.awaitRuling');
+  if (swap.state === 'pending' && swap.circleId) return t('swaps.next.awaitCircle');
   if (swap.state === 'pending')
     return t(yours ? 'swaps.next.answer' : 'swaps.next.awaitAnswer', { name });
   if (swap.closedAt)
     return swap.canReview ? t('reviews.title', { name }) : t(`swaps.states.${swap.state}`);
   if (mustShip(swap, memberId)) return t('swaps.next.ship');
   return t(yours ? 'swaps.next.receive' : 'swaps.next.awaitPartner', { name });
+}
+
+/** What becomes of the swap, and when, if nobody does anything. */
+export function deadlineText(t: TFunction, swap: Swap): string | undefined {
+  if (!swap.deadlineAt) return undefined;
+  const date = new Date(swap.deadlineAt);
+  if (swap.disputed) return t('swaps.deadlines.disputed', { date });
+  if (swap.state !== 'shipped_partial')
+    return t(swap.state === 'pending' ? 'swaps.deadlines.pending' : 'swaps.deadlines.accepted', {
+      date,
+    });
+  return t(swap.circleId ? 'swaps.deadlines.circle' : 'swaps.deadlines.shipped', { date });
 }
 
 export function sidesOf(swap: Swap, memberId: string) {

@@ -7,6 +7,9 @@ export const account = {
   typeWord: 'Type {{word}} to confirm',
   confirm: 'Delete for good',
   deletedUser: 'Deleted user',
+  download: 'Download my data',
+  downloadHint: 'One archive, photos included',
+  signInFirst: 'Sign in to the account that you want to delete. You will be asked to confirm.',
   errors: {
     wrong_word: 'Type the word exactly, in capitals.',
     swap_underway: 'Finish or cancel your accepted swaps first.',

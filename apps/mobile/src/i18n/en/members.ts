@@ -28,6 +28,12 @@ export const members = {
   month: '{{date, datetime(month: long; year: numeric)}}',
   items: 'On the table',
   noItems: 'Nothing to swap at the moment.',
+  away: 'Away mode',
+  awayHint: 'Takes your items off the table until you return.',
+  awayNow: 'You are away: your items are off the table',
+  failed_one: '{{count}} swap failed, as ruled by a moderator',
+  failed_other: '{{count}} swaps failed, as ruled by a moderator',
+  suspended: 'Suspended',
   errors: {
     profile_incomplete: 'Finish your profile first.',
     suspended: 'This account is suspended.',

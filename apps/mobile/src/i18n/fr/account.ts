@@ -9,6 +9,9 @@ export const account: typeof english = {
   typeWord: 'Saisissez {{word}} pour confirmer',
   confirm: 'Supprimer définitivement',
   deletedUser: 'Utilisateur supprimé',
+  download: 'Télécharger mes données',
+  downloadHint: 'Une seule archive, photos comprises',
+  signInFirst: 'Connectez-vous au compte à supprimer. Une confirmation vous sera demandée.',
   errors: {
     wrong_word: 'Saisissez exactement ce mot, en majuscules.',
     swap_underway: 'Terminez ou annulez d’abord vos échanges acceptés.',

@@ -30,6 +30,12 @@ export const members: typeof english = {
   month: '{{date, datetime(month: long; year: numeric)}}',
   items: 'Sur la table',
   noItems: 'Rien à échanger pour le moment.',
+  away: 'Mode absence',
+  awayHint: 'Retire vos articles de la table jusqu’à votre retour.',
+  awayNow: 'Mode absence : vos articles sont retirés de la table',
+  failed_one: '{{count}} échange a échoué, selon la modération',
+  failed_other: '{{count}} échanges ont échoué, selon la modération',
+  suspended: 'Compte suspendu',
   errors: {
     profile_incomplete: 'Complétez d’abord votre profil.',
     suspended: 'Ce compte est suspendu.',

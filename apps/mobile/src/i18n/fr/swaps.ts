@@ -19,7 +19,6 @@ export const swaps: typeof english = {
   offerHint: 'Proposez jusqu’à 3 articles, ou aucun pour demander un don.',
   sendRequest: 'Envoyer la demande',
   sendProposal: 'Envoyer la proposition',
-  expires: 'Expire le {{date, datetime(dateStyle: long)}}',
   yes: 'Confirmer',
   notNow: 'Pas maintenant',
   states: {
@@ -37,6 +36,8 @@ export const swaps: typeof english = {
     ship: 'À vous : expédiez, ou remettez en main propre',
     receive: 'Confirmez à la réception',
     awaitPartner: 'C’est à {{name}} de jouer',
+    awaitRuling: 'La modération va examiner cet échange',
+    awaitCircle: 'Toute la ronde doit donner son accord',
   },
   actions: {
     accept: 'Accepter',
@@ -66,8 +67,36 @@ export const swaps: typeof english = {
     item_withdrawn: '{{name}} a retiré « {{title}} » de la table',
     completed: 'L’échange est terminé',
     expired: 'La demande a expiré',
-    closed: 'La demande a été close',
+    closed: 'L’échange a été clos',
     item_taken: '« {{title}} » fait l’objet d’un autre échange',
+    reminder: 'Rappel : l’échéance approche',
+    abandoned: 'L’échange a été annulé après un long silence',
+    lapsed: 'L’échange a été clos, inachevé, après un long silence',
+    presumed_complete:
+      'Tout a été envoyé et aucun problème n’a été signalé : l’échange est terminé',
+    disputed: 'La modération a été saisie de cet échange',
+    dispute_dismissed: 'La modération vous rend la main : {{reason}}',
+    unresolved: 'Faute de décision, l’échange a été annulé sans tort',
+    ruled_complete: 'La modération a terminé l’échange : {{reason}}',
+    ruled_cancelled: 'La modération a annulé l’échange : {{reason}}',
+    message_removed: 'La modération a retiré un message',
+    message_restored: 'La modération a rétabli un message',
+    circle_started: 'Une ronde d’échanges est proposée',
+    circle_accepted: 'Tout le monde est d’accord : la ronde est lancée',
+    circle_underway: 'Le premier colis est parti : la ronde ne peut plus être annulée',
+    circle_declined: 'Un membre a refusé : la ronde n’aura pas lieu',
+    circle_cancelled: 'La ronde est annulée et ses articles sont libérés',
+    circle_item_lost: 'L’un des articles n’est plus disponible : la ronde n’aura pas lieu',
+    unknown: 'L’échange a évolué',
+  },
+  deadlines: {
+    pending: 'Expire le {{date, datetime(day: numeric; month: long)}}',
+    accepted: 'Annulé le {{date, datetime(day: numeric; month: long)}} si rien ne se passe',
+    shipped: 'Clos le {{date, datetime(day: numeric; month: long)}} si rien ne se passe',
+    circle:
+      'Transmis à la modération le {{date, datetime(day: numeric; month: long)}} si rien ne se passe',
+    disputed:
+      'Sans décision d’ici le {{date, datetime(day: numeric; month: long)}}, il sera annulé sans tort',
   },
   errors: {
     own_item: 'Vous ne pouvez pas demander votre propre article.',
@@ -78,6 +107,8 @@ export const swaps: typeof english = {
     terms_unchanged: 'Modifiez au moins un article.',
     stale_version: 'L’échange vient de changer. Vérifiez-le et réessayez.',
     action_not_allowed: 'Ce n’est plus possible pour cet échange.',
+    you_are_away: 'Désactivez d’abord le mode absence, depuis votre profil.',
+    partner_away: 'Ce membre est absent pour le moment. Réessayez à son retour.',
   },
   ownEvents: {
     requested: 'Vous avez demandé « {{title}} »',

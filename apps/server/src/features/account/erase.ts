@@ -19,7 +19,7 @@ async function eraseRows({ db }: Write, id: string): Promise<void> {
     .where('swapId', 'in', swaps)
     .where('coverId', 'in', photos)
     .execute();
-  for (const table of ['uploads', 'items'] as const)
+  for (const table of ['uploads', 'items', 'imports'] as const)
     await db.deleteFrom(table).where('ownerId', '=', id).execute();
   for (const table of [
     'credentials',
