@@ -81,7 +81,7 @@ const previewSchema = z.object({
   skipped: z.array(
     z.object({
       ...rowRef,
-      reason: z.enum(['no_title', 'not_owned', 'bad_quantity', 'extra_cells']),
+      reason: z.enum(['no_title', 'not_owned', 'bad_quantity', 'extra_cells', 'total']),
     }),
   ),
   unread: z

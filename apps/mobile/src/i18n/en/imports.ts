@@ -37,6 +37,7 @@ export const imports = {
   skipped_one: '{{count}} row left out',
   skipped_other: '{{count, number}} rows left out',
   reasons: {
+    total: 'It is a total, not an item.',
     no_title: 'It has no title.',
     not_owned: 'It is marked as neither owned nor wanted.',
     bad_quantity: 'Its quantity must be a whole number, up to 99.',

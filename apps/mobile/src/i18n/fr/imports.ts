@@ -36,6 +36,7 @@ export const imports: typeof english = {
   skipped_one: '{{count}} ligne écartée',
   skipped_other: '{{count, number}} lignes écartées',
   reasons: {
+    total: 'C’est un total, pas un article.',
     no_title: 'Elle n’a pas de titre.',
     not_owned: 'L’article n’est ni possédé ni recherché.',
     bad_quantity: 'La quantité doit être un nombre entier, 99 au plus.',

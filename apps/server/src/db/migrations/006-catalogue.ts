@@ -1,26 +1,9 @@
 import { foldedWords } from '@puzzle-swap/domain/core';
 import { type Kysely, sql } from 'kysely';
-import {
-  COUNTER,
-  createIndex,
-  createTable,
-  FLAG,
-  INTEGER,
-  isPostgres,
-  TEXT,
-  TIME,
-  USER,
-} from './schema.ts';
+import { addColumns } from './add-columns.ts';
+import { COUNTER, createIndex, createTable, FLAG, INTEGER, TEXT, TIME, USER } from './schema.ts';
 
 const BATCH = 500;
-
-async function addColumns(db: Kysely<unknown>, columns: Record<string, string>): Promise<void> {
-  const text = isPostgres(db) ? 'text collate "C"' : 'text';
-  for (const [name, type] of Object.entries(columns)) {
-    const definition = sql.raw(type.replace(/^text\b/, text));
-    await sql`alter table items add column ${sql.id(name)} ${definition}`.execute(db);
-  }
-}
 
 interface StoredItem {
   id: string;
@@ -54,7 +37,7 @@ async function indexStoredItems(db: Kysely<unknown>): Promise<void> {
 }
 
 export async function up(db: Kysely<unknown>): Promise<void> {
-  await addColumns(db, {
+  await addColumns(db, 'items', {
     brand: 'text',
     setNumber: 'text',
     barcode: 'text',

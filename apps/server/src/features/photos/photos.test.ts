@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { photosApi } from '@puzzle-swap/domain/photos';
 import sharp from 'sharp';
 import { expect } from 'vitest';
@@ -27,4 +28,19 @@ test('what is not a photo, or is too large, is refused', async ({ community }) =
   );
   expect(await upload(Buffer.alloc(16 * 1024 * 1024))).toBe('photo_too_large');
   expect(await upload(await jpeg({ width: 8000, height: 7600 }))).toBe('photo_too_large');
+});
+
+test('a HEIC photo keeps its wide-gamut colours and loses its position', async ({ community }) => {
+  const member = await community.join();
+  const heic = readFileSync(new URL('red-and-green-p3.heic', import.meta.url));
+  const photo = await member.call(photosApi.upload, { file: asFile(heic) });
+  const image = sharp(await (await fetch(community.url + photo.url)).bytes());
+  const { width, height, exif, icc } = await image.metadata();
+  expect({ width, height, exif, icc }).toEqual({ width: 128, height: 64 });
+  // Read as sRGB, the stored numbers would be a duller 194, 74, 52.
+  const [red, green, blue] = await image.raw().toBuffer();
+  expect(Math.hypot(red - 0xd2, green - 0x3c, blue - 0x28)).toBeLessThan(8);
+
+  const cut = asFile(heic.subarray(0, heic.indexOf('mdat') + 20));
+  expect((await refusal(member.call(photosApi.upload, { file: cut }))).code).toBe('not_a_photo');
 });

@@ -55,7 +55,8 @@ function readText(content: Buffer): Sheet {
     maxBytes: content.length,
   });
   if (!encoding) throw importErrors.import_unreadable('file');
-  const text = iconv.decode(content, encoding).replace(/\r+\n?/g, '\n');
+  // iconv drops a byte-order mark by itself, so it has no separate name for UTF-8 with one.
+  const text = iconv.decode(content, encoding.replace(/-sig$/i, '')).replace(/\r\n?/g, '\n');
   if (text.includes('\0')) throw importErrors.import_unreadable('file');
 
   const rows: SheetRow[] = [];

@@ -24,6 +24,8 @@ export interface ReadRow {
 // What people type for "nothing here".
 const BLANK = /^([-–—?]*|#?n\/a|null)$/i;
 
+const TOTAL = /^(grand |sub|sous-)?(total|totals|totaux)\P{L}*$/iu;
+
 /** One row's cells by field, noting those that cannot be read. */
 function openRow(cells: string[], fields: ImportMapping['fields']) {
   const unread: ReadRow['unread'] = [];
@@ -37,7 +39,8 @@ function openRow(cells: string[], fields: ImportMapping['fields']) {
       return values.fitText(cell ?? '', limits, multiline) || null;
     },
     read<T>(field: ImportField, reader: (cell: string) => T | undefined): T | null {
-      const given = all(field);
+      // The longest first: an EAN rather than a UPC, whichever column comes first.
+      const given = all(field).sort((a, b) => b.length - a.length);
       const value = given.map(reader).find((candidate) => candidate !== undefined);
       if (value === undefined && given[0]) unread.push({ field, value: given[0] });
       return value ?? null;
@@ -96,6 +99,7 @@ export function readRow(cells: string[], mapping: ImportMapping, source: Source)
   const read = { title, draft, unread: row.unread, wanted, copies: copies ?? 0 };
   // A separator inside a cell has pushed the others out of their columns.
   if (cells.length > mapping.fields.length) return { ...read, skipped: 'extra_cells' };
+  if (TOTAL.test(cells.join(' ').trim())) return { ...read, skipped: 'total' };
   if (title === '') return { ...read, skipped: 'no_title' };
   if (copies === undefined || copies > IMPORT_LIMITS.copiesPerRow)
     return { ...read, skipped: 'bad_quantity' };

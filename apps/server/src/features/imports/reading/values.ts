@@ -64,7 +64,7 @@ export function readAnswer(cell: string): boolean | undefined {
 }
 
 export function readBarcode(cell: string): string | undefined {
-  const digits = plainBarcode(cell.replace(/^['#]|[.,]0+$/g, ''));
+  const digits = plainBarcode(cell.replace(/[.,]0{1,2}$|['#.,]/g, ''));
   // A spreadsheet that took it for a number has dropped its leading zeros.
   const restored = digits.length > 8 ? digits.padStart(13, '0') : digits;
   return isBarcode(restored) ? restored : undefined;
