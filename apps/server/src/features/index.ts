@@ -4,6 +4,7 @@ import { auth } from './auth/feature.ts';
 import { blocks } from './blocks/feature.ts';
 import { catalogue } from './catalogue/feature.ts';
 import { chat } from './chat/feature.ts';
+import { circles } from './circles/feature.ts';
 import { health } from './health/feature.ts';
 import { imports } from './imports/feature.ts';
 import { items } from './items/feature.ts';
@@ -14,6 +15,7 @@ import { photos } from './photos/feature.ts';
 import { places } from './places/feature.ts';
 import { reviews } from './reviews/feature.ts';
 import { swaps } from './swaps/feature.ts';
+import { wishes } from './wishes/feature.ts';
 
 /** Lowest first: a feature imports only from those above it in this list. */
 export const features: Feature[] = [
@@ -31,5 +33,7 @@ export const features: Feature[] = [
   reviews,
   blocks,
   moderation,
+  wishes,
+  circles,
   account,
 ];

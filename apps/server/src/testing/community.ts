@@ -92,3 +92,16 @@ export async function swapBetween(owner: Member, requester: Member, state = 'pen
   }
   return { swap, wanted, offered };
 }
+
+/** Each member lists an item that the next one wishes for. */
+export async function loopOf(
+  members: Member[],
+  titles = ['Island traders', 'Paris by night', 'Alpine lake', 'Clock tower'],
+) {
+  const items = [];
+  for (const [index, member] of members.entries()) {
+    items.push(await member.addItem({ title: titles[index] }));
+    await members[(index + 1) % members.length].wish(items[index]);
+  }
+  return items;
+}

@@ -5,6 +5,7 @@ import { itemsApi } from '@puzzle-swap/domain/items';
 import { moderationApi } from '@puzzle-swap/domain/moderation';
 import { photosApi } from '@puzzle-swap/domain/photos';
 import { swapsApi } from '@puzzle-swap/domain/swaps';
+import { wishesApi } from '@puzzle-swap/domain/wishes';
 import { asFile, jpeg } from './pictures.ts';
 
 export const PASSWORD = 'corner pieces first';
@@ -68,6 +69,9 @@ export async function signUpMember(server, email: string, language = 'en') {
         body: { requestedItemIds: ids(requested), offeredItemIds: ids(offered), message },
       });
     },
+
+    /** Hearts an item, or makes a loose wish. */
+    wish: (wanted) => call(wishesApi.create, { body: wanted.id ? { itemId: wanted.id } : wanted }),
 
     report: (targetType, { id }: { id: string }, reason = 'scam') =>
       call(moderationApi.report, { body: { targetType, targetId: id, reason } }),

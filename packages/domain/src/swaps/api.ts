@@ -25,7 +25,7 @@ export const SWAP_LISTS = ['incoming', 'outgoing', 'past'] as const;
 export type SwapList = (typeof SWAP_LISTS)[number];
 
 /** An item as it was in the swap's terms, whatever became of it since. */
-const swapItemSchema = itemCardSchema
+export const swapItemSchema = itemCardSchema
   .pick({ id: true, title: true, category: true, pieceCount: true, condition: true })
   .extend({ photo: photoSchema.nullable() });
 export type SwapItem = z.infer<typeof swapItemSchema>;

@@ -5,6 +5,7 @@ import { MINUTE } from '@puzzle-swap/domain/core';
 import { membersApi } from '@puzzle-swap/domain/members';
 import { reviewsApi } from '@puzzle-swap/domain/reviews';
 import { swapsApi } from '@puzzle-swap/domain/swaps';
+import { wishesApi } from '@puzzle-swap/domain/wishes';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect } from 'vitest';
 import { swapBetween } from '../../testing/community.ts';
@@ -33,7 +34,15 @@ test('erasure leaves no address, name or photo, and the partner keeps their hist
   const photo = await leaver.upload();
   await leaver.call(chatApi.send, { params: { id: swap.id }, body: { photo } });
   await leaver.call(reviewsApi.create, { body: { swapId: swap.id, stars: 5 } });
-  const traces = ['Zebulon', 'zebulon', leaver.email, photo.publicId, wanted.photos[0].publicId];
+  await leaver.call(wishesApi.create, { body: { words: 'Quetzal' } });
+  const traces = [
+    'Quetzal',
+    'Zebulon',
+    'zebulon',
+    leaver.email,
+    photo.publicId,
+    wanted.photos[0].publicId,
+  ];
   const found = async () =>
     everythingStored(community).then((stored) => traces.filter((trace) => stored.includes(trace)));
   expect(await found()).toEqual(traces);
@@ -68,6 +77,7 @@ test("the archive holds a member's data and photos, and none of their partner's 
   const { swap, wanted } = await swapBetween(member, partner, 'completed');
   await member.call(chatApi.send, { params: { id: swap.id }, body: { body: 'Merci !' } });
   await partner.call(reviewsApi.create, { body: { swapId: swap.id, stars: 5 } });
+  await member.call(wishesApi.create, { body: { words: 'lighthouse' } });
   const link = community.url + (await member.call(accountApi.archiveLink)).url;
   const files = unzipSync(await (await fetch(link)).bytes());
   const json = (name) => JSON.parse(strFromU8(files[`${name}.json`]));
@@ -78,6 +88,7 @@ test("the archive holds a member's data and photos, and none of their partner's 
     { title: 'Alpine lake', photos: [publicId], createdAt: wanted.createdAt },
   ]);
   expect(json('swaps')[0].messages.at(-1).body).toBe('Merci !');
+  expect(json('wishes')).toMatchObject([{ filters: { q: 'lighthouse' } }]);
   expect(json('reviews')).toMatchObject([{ stars: 5 }]);
   expect(files[`photos/${publicId}.jpg`]).toEqual(await (await fetch(community.url + url)).bytes());
   expect(

@@ -27,6 +27,9 @@ async function eraseRows({ db }: Write, id: string): Promise<void> {
     'notifications',
     'notificationSettings',
     'idempotencyKeys',
+    'wishes',
+    'wishAlerts',
+    'dismissedMatches',
   ] as const) {
     await db.deleteFrom(table).where('userId', '=', id).execute();
   }

@@ -1,14 +1,16 @@
 import { partnerOf } from '@puzzle-swap/domain/swaps';
 import type { Db } from '../../db/tables/index.ts';
 import type { Read } from '../../kernel/context.ts';
+import { boxOf } from '../items/box.ts';
 import { detailsOf, historyOf } from '../items/views.ts';
 import { reportView, sanctionView } from '../moderation/cases.ts';
 import { settingsOf } from '../notifications/settings.ts';
 import { notificationView } from '../notifications/unread.ts';
 import { swapsOf } from '../swaps/inbox.ts';
+import { storedFilters } from '../wishes/hits.ts';
 
 async function itemRecords(db: Db, ownerId: string) {
-  const own = db.selectFrom('items').where('ownerId', '=', ownerId);
+  const own = boxOf(db, ownerId);
   const attachments = await db
     .selectFrom('attachments')
     .selectAll()
@@ -108,6 +110,14 @@ export async function recordsOf({ db }: Read, id: string) {
     notifications: (
       await db.selectFrom('notifications').selectAll().where('userId', '=', id).execute()
     ).map(notificationView),
+    wishes: (await db.selectFrom('wishes').selectAll().where('userId', '=', id).execute()).map(
+      (wish) => ({
+        title: wish.title,
+        itemId: wish.itemId,
+        filters: storedFilters(wish),
+        createdAt: wish.createdAt,
+      }),
+    ),
     settings: await settingsOf(db, id),
     'sign-ins': await db
       .selectFrom('sessions')

@@ -7,7 +7,7 @@ import { command } from '../../http/command.ts';
 import { route } from '../../http/route.ts';
 import type { Write } from '../../kernel/context.ts';
 import type { Feature } from '../../kernel/feature.ts';
-import { memberBlocked } from '../members/events.ts';
+import { memberBlocked, memberUnblocked } from '../members/events.ts';
 import { getUser } from '../members/queries.ts';
 import { memberCard } from '../members/views.ts';
 import { openSwapsOf } from '../swaps/inbox.ts';
@@ -27,6 +27,16 @@ async function block(write: Write, blockerId: string, blockedId: string): Promis
     write,
     open.filter((swap) => swap.state === 'pending' && partnerOf(swap, blockerId) === blockedId),
   );
+}
+
+async function unblock(write: Write, blockerId: string, blockedId: string): Promise<void> {
+  const pair = { blockerId, blockedId };
+  const lifted = await write.db
+    .deleteFrom('blocks')
+    .where((eb) => eb.and(pair))
+    .returning('createdAt')
+    .executeTakeFirst();
+  if (lifted) await write.emit(memberUnblocked, pair);
 }
 
 async function blockedPage(db: Db, blockerId: string, cursor?: string) {
@@ -57,12 +67,7 @@ export const blocks: Feature = {
 
     command(blocksApi.unblock, {
       access: 'member',
-      run: ({ db }, { member, params }) =>
-        db
-          .deleteFrom('blocks')
-          .where('blockerId', '=', member.id)
-          .where('blockedId', '=', params.userId)
-          .execute(),
+      run: (write, { member, params }) => unblock(write, member.id, params.userId),
     }),
   ],
 };

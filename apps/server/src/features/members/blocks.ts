@@ -1,4 +1,5 @@
 import { type RawBuilder, type SqlBool, sql } from 'kysely';
+import { oneOf } from '../../db/one-of.ts';
 import type { Db } from '../../db/tables/index.ts';
 
 /** Holds when neither the viewer nor the member in `column` has blocked the other. */
@@ -25,4 +26,19 @@ export async function hasBlocked(db: Db, blockerId: string, blockedId: string): 
     .select('createdAt')
     .where((eb) => eb.and({ blockerId, blockedId }));
   return (await block.executeTakeFirst()) !== undefined;
+}
+
+/** Loads the blocks among some members, and returns the test for any group of them. */
+export async function loadBlocks(
+  db: Db,
+  memberIds: string[],
+): Promise<(group: string[]) => boolean> {
+  const rows = await db
+    .selectFrom('blocks')
+    .select(['blockerId', 'blockedId'])
+    .where(oneOf(db, 'blockerId', memberIds))
+    .execute();
+  const blocksBy = Map.groupBy(rows, (row) => row.blockerId);
+  return (group) =>
+    group.some((id) => blocksBy.get(id)?.some(({ blockedId }) => group.includes(blockedId)));
 }

@@ -1,4 +1,5 @@
 import { errors } from '@puzzle-swap/domain/core';
+import { oneOf } from '../../db/one-of.ts';
 import type { Db, Row } from '../../db/tables/index.ts';
 import { notBlocked } from './blocks.ts';
 
@@ -15,7 +16,13 @@ export function getUser(db: Db, id: string): Promise<User> {
 /** Loads several members in one query, and returns the function that looks one up. */
 export async function loadUsers(db: Db, ids: string[]): Promise<(id: string) => User> {
   const rows =
-    ids.length > 0 ? await db.selectFrom('users').selectAll().where('id', 'in', ids).execute() : [];
+    ids.length > 0
+      ? await db
+          .selectFrom('users')
+          .selectAll()
+          .where(oneOf(db, 'id', ids))
+          .execute()
+      : [];
   const byId = new Map(rows.map((row) => [row.id, row]));
   return (id) => {
     const user = byId.get(id);

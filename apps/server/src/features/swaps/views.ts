@@ -48,7 +48,11 @@ export function messageView(
   };
 }
 
-function snapshotViews(read: Read, swap: LoadedSwap, side: Row<'swapItems'>['side']): SwapItem[] {
+export function snapshotViews(
+  read: Read,
+  swap: LoadedSwap,
+  side: Row<'swapItems'>['side'],
+): SwapItem[] {
   return swap.items
     .filter((item) => item.side === side)
     .map(({ itemId, title, category, pieceCount, condition, coverId }) => ({

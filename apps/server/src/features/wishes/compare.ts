@@ -1,0 +1,71 @@
+import { setImmediate } from 'node:timers/promises';
+import { oneOf } from '../../db/one-of.ts';
+import type { Db, Row } from '../../db/tables/index.ts';
+import type { Context } from '../../kernel/context.ts';
+import { matchingItems } from '../items/matching.ts';
+import { alertOf } from './alerts.ts';
+import { anchorsMetBy } from './anchors.ts';
+import { addHits, storedFilters, trimHits } from './hits.ts';
+
+/** How many wishes one transaction takes on, so that a popular listing stalls nobody. */
+const CHUNK = 25;
+
+/** The loose wishes that a listing might meet, and those that it met before it changed. */
+function candidatesFor(db: Db, item: Row<'items'>) {
+  const { terms, areas } = anchorsMetBy(item);
+  const anchored = db
+    .selectFrom('wishes')
+    .select('id')
+    .where('term', 'is not', null)
+    .where(oneOf(db, 'term', terms))
+    .where(oneOf(db, 'area', areas));
+  const met = db.selectFrom('wishHits').select('wishId as id').where('itemId', '=', item.id);
+  return db
+    .selectFrom('wishes')
+    .innerJoin('users', 'users.id', 'wishes.userId')
+    .select([
+      'wishes.id as wishId',
+      'filtersJson',
+      'users.id',
+      'geohash5',
+      'country',
+      'x',
+      'y',
+      'z',
+    ])
+    .select((eb) => eb('wishes.id', 'in', met).as('wasMet'))
+    .where('wishes.id', 'in', anchored.union(met))
+    .where('filtersJson', 'is not', null)
+    .where('status', '=', 'active')
+    .execute();
+}
+
+/** Brings every loose wish in line with one listing, and alerts those that it newly meets. */
+export async function compareWithWishes(context: Context, item: Row<'items'>): Promise<void> {
+  const { db } = context;
+  const candidates = await candidatesFor(db, item);
+  for (let start = 0; start < candidates.length; start += CHUNK) {
+    const [gained, lost]: [string[], string[]] = [[], []];
+    for (const wish of candidates.slice(start, start + CHUNK)) {
+      const isMet = await matchingItems(db, wish, storedFilters(wish))
+        .select('items.id')
+        .where('items.id', '=', item.id)
+        .executeTakeFirst();
+      if (Boolean(isMet) !== Boolean(wish.wasMet)) (isMet ? gained : lost).push(wish.wishId);
+    }
+    if (gained.length + lost.length > 0) {
+      await context.write(async (write) => {
+        await write.db
+          .deleteFrom('wishHits')
+          .where('itemId', '=', item.id)
+          .where(oneOf(db, 'wishId', lost))
+          .execute();
+        for (const { wishId, userId } of await addHits(write.db, gained, [item.id])) {
+          await trimHits(write.db, wishId);
+          await alertOf(write, userId, item);
+        }
+      });
+    }
+    await setImmediate();
+  }
+}
