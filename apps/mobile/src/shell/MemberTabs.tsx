@@ -1,3 +1,4 @@
+import Heart from 'lucide-react-native/icons/heart';
 import { swapsApi } from '@puzzle-swap/domain/swaps';
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
@@ -19,6 +20,7 @@ import { makeStyles, radius, space, useIsWide } from '@/ui/theme';
 const TABS = [
   { route: 'index', name: 'table', icon: LayoutGrid },
   { route: 'box', name: 'box', icon: Package },
+  { route: 'wishes', name: 'wishes', icon: Heart },
   { route: 'swaps', name: 'swaps', icon: ArrowLeftRight },
   { route: 'profile', name: 'profile', icon: User },
 ] as const;
@@ -30,6 +32,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { data: badges } = useApiQuery(swapsApi.badges, {});
   const counts: Record<string, number> = {
     swaps: badges ? badges.incoming + badges.outgoing + badges.past : 0,
+    wishes: useUnreadCount('wishes'),
     profile: useOpenReports() + useUnreadCount('decisions'),
   };
   return (

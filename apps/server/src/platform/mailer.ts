@@ -1,3 +1,4 @@
+import { authErrors } from '@puzzle-swap/domain/auth';
 import { SECOND } from '@puzzle-swap/domain/core';
 import type { Config } from '../config.ts';
 import { createFileStore } from './file-store.ts';
@@ -39,23 +40,31 @@ function messageOf(config: Config, { to, subject, text, unsubscribeUrl }: Mail) 
   };
 }
 
+// Loaded on first use: many communities never send mail.
+const nodemailer = () => import('nodemailer');
+
+async function smtp(url: string) {
+  const timeouts = { connectionTimeout: TIMEOUT, greetingTimeout: TIMEOUT, socketTimeout: TIMEOUT };
+  return (await nodemailer()).createTransport({ url, ...timeouts });
+}
+
+/** Mail leaves after the reply, so this is how a member who waits for some learns that none will come. */
+export async function assertMailServerAnswers({ SMTP_URL }: Config): Promise<void> {
+  if (!SMTP_URL) return;
+  await (await smtp(SMTP_URL)).verify().catch((cause) => {
+    throw Object.assign(authErrors.mail_down(), { cause });
+  });
+}
+
+/** A failure is retried once. */
 export function createMailer(config: Config): Mailer {
-  const { SMTP_URL: url, MAIL_DIR } = config;
+  const { SMTP_URL, MAIL_DIR } = config;
   async function deliver(mail: Mail): Promise<void> {
-    // Loaded on first use: many communities never send mail.
-    const { createTransport } = await import('nodemailer');
     const message = messageOf(config, mail);
-    if (url) {
-      const timeouts = {
-        connectionTimeout: TIMEOUT,
-        greetingTimeout: TIMEOUT,
-        socketTimeout: TIMEOUT,
-      };
-      await createTransport({ url, ...timeouts }).sendMail(message);
-    } else if (MAIL_DIR) {
-      const sent = await createTransport({ streamTransport: true, buffer: true }).sendMail(message);
-      const name = `${Date.now()}-${randomText(6)}.eml`;
-      await createFileStore(MAIL_DIR).write(name, sent.message as Buffer);
+    if (SMTP_URL) await (await smtp(SMTP_URL)).sendMail(message);
+    else if (MAIL_DIR) {
+      const sent = await (await nodemailer()).createTransport({ streamTransport: true, buffer: true }).sendMail(message);
+      await createFileStore(MAIL_DIR).write(`${Date.now()}-${randomText(6)}.eml`, sent.message as Buffer);
     }
   }
   return (mail) => deliver(mail).catch(() => deliver(mail));

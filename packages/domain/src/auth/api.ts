@@ -45,6 +45,7 @@ export const authErrors = defineErrors({
   email_barred: [403, 'This address cannot be used here.'],
   email_unconfirmed: [403, 'Confirm your e-mail address first.'],
   invitation_needed: [403, 'A valid invitation is needed to join.'],
+  mail_down: [503, 'Mail cannot be sent right now. Try again later.'],
   no_mail: [409, 'This community sends no mail. Ask its host.'],
 });
 

@@ -1,3 +1,4 @@
+import { HeartButton } from '@/features/wishes/HeartButton';
 import { isApiError } from '@puzzle-swap/domain/core';
 import { type Item, isEditable, itemsApi } from '@puzzle-swap/domain/items';
 import { swapsApi } from '@puzzle-swap/domain/swaps';
@@ -111,7 +112,10 @@ function ItemDetail({ item }: { item: Item }) {
       </ScrollView>
       <View style={styles.back}>
         <BackButton ground="card" />
-        <SafetyMenu leave member={item.owner} about={{ type: 'item', id: item.id }} />
+        <Row>
+{!isOwn && item.status === 'swappable' && <HeartButton itemId={item.id} />}
+<SafetyMenu leave member={item.owner} about={{ type: 'item', id: item.id }} />
+</Row>
       </View>
       {requesting && <RequestSheet item={item} onClose={() => setRequesting(false)} />}
     </Screen>

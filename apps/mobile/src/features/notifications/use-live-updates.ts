@@ -1,3 +1,4 @@
+import { wishesApi } from '@puzzle-swap/domain/wishes';
 import { moderationApi } from '@puzzle-swap/domain/moderation';
 import {
   type MemberFrame,
@@ -19,7 +20,7 @@ import { showToast } from '@/ui/Toast';
 import { showSystemNotification } from './system-notification';
 
 const LIVE_VIEWS = [
-  ...SWAP_VIEWS,
+  ...SWAP_VIEWS, wishesApi.list,
   moderationApi.openCount,
   moderationApi.queue,
   moderationApi.sanctions,

@@ -1,4 +1,4 @@
-import { itemsApi } from '@puzzle-swap/domain/items';
+import { type ItemCard, itemsApi } from '@puzzle-swap/domain/items';
 import { SWAP_LIMITS } from '@puzzle-swap/domain/swaps';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -16,18 +16,22 @@ import { makeStyles, radius, space } from '@/ui/theme';
 
 interface ItemPickerProps extends FieldProps {
   ownerId: string;
+  /** Those that the other side wishes for, which come first. */
+  wanted?: ItemCard[];
   value: string[];
   onChange(ids: string[]): void;
 }
 
 /** Picks up to three of a member's swappable items. */
-export function ItemPicker({ ownerId, value, onChange, ...field }: ItemPickerProps) {
+export function ItemPicker({ ownerId, wanted = [], value, onChange, ...field }: ItemPickerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const items = useApiPages(itemsApi.ofMember, { params: { id: ownerId }, query: {} });
+  const isWanted = (id: string) => wanted.some((item) => item.id === id);
+  const shown = items.data && [...wanted, ...items.data.filter(({ id }) => !isWanted(id))];
   return (
     <Field {...field}>
-      {items.data?.map(({ id, title, photos }) => {
+      {shown?.map(({ id, title, photos }) => {
         const checked = value.includes(id);
         return (
           <Tappable
@@ -42,8 +46,9 @@ export function ItemPicker({ ownerId, value, onChange, ...field }: ItemPickerPro
           >
             <Row gap="md">
               <Picture photo={photos[0]} side={48} />
-              <Column fill>
+              <Column fill gap="none">
                 <Text variant="strong">{title}</Text>
+{isWanted(id) && <Text variant="label" tone="attention">{t('wishes.wantsThis')}</Text>}
               </Column>
               <Icon
                 glyph={checked ? CircleCheck : Circle}

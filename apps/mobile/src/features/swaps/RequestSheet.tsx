@@ -1,10 +1,11 @@
+import { wishesApi } from '@puzzle-swap/domain/wishes';
 import type { ItemCard } from '@puzzle-swap/domain/items';
 import { swapsApi } from '@puzzle-swap/domain/swaps';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useContactWarning } from '@/features/chat/use-contact-warning';
 import { useMe } from '@/platform/account';
-import { useApiMutation } from '@/platform/queries';
+import { useApiMutation, useApiQuery } from '@/platform/queries';
 import { Button } from '@/ui/Button';
 import { ErrorText } from '@/ui/Field';
 import { Sheet } from '@/ui/Sheet';
@@ -13,12 +14,20 @@ import { useSchemaForm } from '@/ui/use-schema-form';
 import { ItemPicker } from './ItemPicker';
 import { SWAP_VIEWS } from './views';
 
-export function RequestSheet({ item, onClose }: { item: ItemCard; onClose(): void }) {
+interface RequestSheetProps {
+  item: ItemCard;
+  /** The items to start with, from a match. */
+  offering?: string[];
+  onClose(): void;
+}
+
+export function RequestSheet({ item, offering = [], onClose }: RequestSheetProps) {
   const { t } = useTranslation();
   const [me, contact] = [useMe(), useContactWarning()];
-  const request = useApiMutation(swapsApi.request, { invalidates: SWAP_VIEWS });
+  const request = useApiMutation(swapsApi.request, { invalidates: [...SWAP_VIEWS, wishesApi.matches] });
+  const wanted = useApiQuery(wishesApi.wantedInReturn, { params: { id: item.id } }).data?.items;
   const form = useSchemaForm({
-    defaultValues: { offeredItemIds: [] as string[], message: '' },
+    defaultValues: { offeredItemIds: offering, message: '' },
     schema: swapsApi.request.body,
     toInput: (values) => ({ ...values, requestedItemIds: [item.id] }),
     async onSubmit(body) {
@@ -47,6 +56,7 @@ export function RequestSheet({ item, onClose }: { item: ItemCard; onClose(): voi
       <ItemPicker
         {...form.control('offeredItemIds')}
         ownerId={me.id}
+        wanted={wanted}
         label={t('swaps.give')}
         hint={t('swaps.offerHint')}
       />

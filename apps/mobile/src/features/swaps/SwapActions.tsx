@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type Swap, type SwapAction, swapsApi } from '@puzzle-swap/domain/swaps';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -72,6 +73,7 @@ export function SwapActions({ swap }: { swap: Swap }) {
           ))}
         </Row>
       )}
+      {swap.circleId && <Button kind={swap.state === 'pending' ? 'primary' : 'plain'} label={t('wishes.seeCircle')} style={styles.action} onPress={() => router.push(`/circles/${swap.circleId}`)} />}
       {swap.state === 'shipped_partial' && !swap.disputed && (
         <Button
           kind="plain"

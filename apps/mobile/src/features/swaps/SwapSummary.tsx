@@ -1,3 +1,4 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { Swap, SwapItem, SwapState } from '@puzzle-swap/domain/swaps';
 import { router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
@@ -13,12 +14,19 @@ import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { makeStyles, radius } from '@/ui/theme';
 import { SwapActions } from './SwapActions';
-import { deadlineText, nextStep, sidesOf } from './sentences';
+import { deadlineText, nextStep, sidesOf, stateOf } from './sentences';
 
 const STEPS: SwapState[] = ['pending', 'accepted', 'shipped_partial', 'completed'];
 
+interface SideProps {
+  label: string;
+  items: SwapItem[];
+  inCircle: boolean;
+  live?: boolean;
+}
+
 /** `live` is false when the items' own pages would not open. */
-function Side({ label, items, live = true }: { label: string; items: SwapItem[]; live?: boolean }) {
+function Side({ label, items, inCircle, live = true }: SideProps) {
   const { t } = useTranslation();
   return (
     <Column fill gap="xs" align="center" style={{ alignSelf: 'flex-start' }}>
@@ -26,7 +34,7 @@ function Side({ label, items, live = true }: { label: string; items: SwapItem[];
         {label}
       </Text>
       <Row wrap gap="xs" justify="center">
-        {items.length === 0 && <Icon glyph={Gift} size={44} tone="brand" />}
+        {items.length === 0 && <Icon glyph={inCircle ? RefreshCw : Gift} size={44} tone="brand" />}
         {items.map((item) => (
           <Tappable
             key={item.id}
@@ -39,7 +47,7 @@ function Side({ label, items, live = true }: { label: string; items: SwapItem[];
         ))}
       </Row>
       <Text variant="caption" centered numberOfLines={2}>
-        {items.map((item) => item.title).join(', ') || t('swaps.gift')}
+        {items.map((item) => item.title).join(', ') || t(inCircle ? 'wishes.inCircle' : 'swaps.gift')}
       </Text>
     </Column>
   );
@@ -49,13 +57,14 @@ export function SwapSummary({ swap }: { swap: Swap }) {
   const { t } = useTranslation();
   const [styles, me] = [useStyles(), useMe()];
   const { give, get } = sidesOf(swap, me.id);
-  const reached = STEPS.indexOf(swap.state);
+  const inCircle = swap.circleId !== null;
+  const reached = STEPS.indexOf(stateOf({ ...swap, shipped: swap.shippedBy.length > 0 }));
   return (
     <Card>
       <Row gap="xs">
-        <Side label={t('swaps.give')} items={give} />
+        <Side label={t('swaps.give')} items={give} inCircle={inCircle} />
         <Icon glyph={ArrowLeftRight} />
-        <Side label={t('swaps.get')} items={get} live={swap.partner.status === 'active'} />
+        <Side label={t('swaps.get')} items={get} inCircle={inCircle} live={swap.partner.status === 'active'} />
       </Row>
       {reached >= 0 && (
         <Row gap="xs" align="flex-start">

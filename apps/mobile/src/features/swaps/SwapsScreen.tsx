@@ -24,7 +24,7 @@ import { Empty } from '@/ui/States';
 import { CountBadge, Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
-import { messageText } from './sentences';
+import { messageText, stateOf } from './sentences';
 
 function SwapRow({ swap }: { swap: Swap }) {
   const { t } = useTranslation();
@@ -41,7 +41,7 @@ function SwapRow({ swap }: { swap: Swap }) {
           <Text
             variant="small"
             numberOfLines={1}
-          >{`${nameOf(t, swap.partner)} · ${t(`swaps.states.${swap.state}`)}`}</Text>
+          >{`${nameOf(t, swap.partner)} · ${t(`swaps.states.${stateOf({ ...swap, shipped: swap.shippedBy.length > 0 })}`)}`}</Text>
           <Text variant="small" tone="muted" numberOfLines={1}>
             {isFromBlocked(swap.lastMessage, me)
               ? t('blocks.hidden')

@@ -6,6 +6,7 @@ import {
   mustShip,
   SWAP_EVENTS,
   type Swap,
+  type SwapState,
 } from '@puzzle-swap/domain/swaps';
 import type { TFunction } from 'i18next';
 import { nameOf } from '@/features/members/labels';
@@ -48,7 +49,7 @@ export function nextStep(t: TFunction, swap: Swap, memberId: string): string {
 }
 
 /** What becomes of the swap, and when, if nobody does anything. */
-export function deadlineText(t: TFunction, swap: Swap): string | undefined {
+export function deadlineText(t: TFunction, swap: Pick<Swap, 'state' | 'deadlineAt' | 'disputed' | 'circleId'>): string | undefined {
   if (!swap.deadlineAt) return undefined;
   const date = new Date(swap.deadlineAt);
   if (swap.disputed) return t('swaps.deadlines.disputed', { date });
@@ -64,4 +65,9 @@ export function sidesOf(swap: Swap, memberId: string) {
   return memberId === swap.ownerId
     ? { give: requestedItems, get: offeredItems }
     : { give: offeredItems, get: requestedItems };
+}
+
+/** A circle's legs all count as shipped from its first parcel, but each shows how far it really is. */
+export function stateOf({ state, shipped }: { state: SwapState; shipped: boolean }): SwapState {
+  return state === 'shipped_partial' && !shipped ? 'accepted' : state;
 }

@@ -63,5 +63,7 @@ export const auth = {
     email_unconfirmed: 'Confirm your e-mail address first, from your profile.',
     invitation_needed: 'Enter a valid invitation code.',
     no_mail: 'This community sends no mail. Ask its host.',
+mail_down: "Mail cannot be sent right now. Try again later.",
+
   },
 };

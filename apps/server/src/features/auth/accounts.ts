@@ -3,7 +3,7 @@ import type { Language } from '@puzzle-swap/domain/members';
 import type { Db } from '../../db/tables/index.ts';
 import type { Context, Write } from '../../kernel/context.ts';
 import { newId, randomText } from '../../platform/ids.ts';
-import { canSendMail } from '../../platform/mailer.ts';
+import { assertMailServerAnswers, canSendMail } from '../../platform/mailer.ts';
 import { getUser, type User } from '../members/queries.ts';
 import { NOWHERE } from '../places/place.ts';
 import { assertNotBarred, spendInvitation } from './admission.ts';
@@ -120,13 +120,14 @@ export async function signInWithCode(
   return signIn;
 }
 
-/** All of it happens after the reply, so that not even timing tells whether the address is known. */
-export function requestCode(
+/** The look-up happens after the reply, so that not even timing tells whether the address is known. */
+export async function requestCode(
   context: Context,
   email: string,
   purpose: 'sign_in' | 'reset',
 ): Promise<void> {
   if (!canSendMail(context.config)) throw authErrors.no_mail();
+  await assertMailServerAnswers(context.config);
   async function send(write: Write): Promise<void> {
     const holder = await holderOf(write.db, email);
     if (holder?.emailState === 'confirmed') await mailCode(write, holder, email, purpose);

@@ -3,7 +3,7 @@ import { DAY, errors } from '@puzzle-swap/domain/core';
 import { authorize, type Caller } from '../../http/authenticate.ts';
 import type { Context, Write } from '../../kernel/context.ts';
 import { randomText } from '../../platform/ids.ts';
-import { canSendMail, publicUrl } from '../../platform/mailer.ts';
+import { assertMailServerAnswers, canSendMail, publicUrl } from '../../platform/mailer.ts';
 import { getUser, type User } from '../members/queries.ts';
 import { holderOf, isClaimable, passwordHashOf, releaseAddress } from './accounts.ts';
 import { assertNotBarred } from './admission.ts';
@@ -140,6 +140,7 @@ export async function changeEmail(
   { email, password }: { email: string; password: string },
 ): Promise<void> {
   await assertPassword(context, caller.id, password, 'password');
+  await assertMailServerAnswers(context.config);
   await writeAs(context, caller, (write, member) =>
     canSendMail(write.config)
       ? askToConfirm(write, member, email)
@@ -147,8 +148,9 @@ export async function changeEmail(
   );
 }
 
-export function sendConfirmation(context: Context, caller: Caller): Promise<void> {
+export async function sendConfirmation(context: Context, caller: Caller): Promise<void> {
   if (!canSendMail(context.config)) throw authErrors.no_mail();
+  await assertMailServerAnswers(context.config);
   return writeAs(context, caller, (write, member) => {
     if (!member.email) throw authErrors.email_taken();
     return askToConfirm(write, member, member.email);

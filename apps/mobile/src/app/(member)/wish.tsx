@@ -1,0 +1,1 @@
+export { WishListingsScreen as default } from '@/features/wishes/WishListingsScreen';
