@@ -33,7 +33,13 @@ test('Check 11: Language switch', async ({ community, open }) => {
   const camille = await community.join('Camille');
   const page = await open(camille, 'profile');
   await page.getByRole('radio', { name: 'Français' }).click();
-  await expect(page.getByRole('tab')).toHaveText(['Table', 'Boîte', 'Échanges', 'Profil']);
+  await expect(page.getByRole('tab')).toHaveText([
+    'Table',
+    'Boîte',
+    'Envies',
+    'Échanges',
+    'Profil',
+  ]);
   await expect(shown(page, 'Se déconnecter')).toBeVisible();
   await expect.poll(async () => (await camille.call(membersApi.me)).language).toBe('fr');
 });

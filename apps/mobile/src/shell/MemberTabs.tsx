@@ -1,7 +1,7 @@
-import Heart from 'lucide-react-native/icons/heart';
 import { swapsApi } from '@puzzle-swap/domain/swaps';
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Heart from 'lucide-react-native/icons/heart';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Package from 'lucide-react-native/icons/package';
 import User from 'lucide-react-native/icons/user';

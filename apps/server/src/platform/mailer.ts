@@ -63,8 +63,13 @@ export function createMailer(config: Config): Mailer {
     const message = messageOf(config, mail);
     if (SMTP_URL) await (await smtp(SMTP_URL)).sendMail(message);
     else if (MAIL_DIR) {
-      const sent = await (await nodemailer()).createTransport({ streamTransport: true, buffer: true }).sendMail(message);
-      await createFileStore(MAIL_DIR).write(`${Date.now()}-${randomText(6)}.eml`, sent.message as Buffer);
+      const sent = await (await nodemailer())
+        .createTransport({ streamTransport: true, buffer: true })
+        .sendMail(message);
+      await createFileStore(MAIL_DIR).write(
+        `${Date.now()}-${randomText(6)}.eml`,
+        sent.message as Buffer,
+      );
     }
   }
   return (mail) => deliver(mail).catch(() => deliver(mail));

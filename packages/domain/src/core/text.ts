@@ -3,6 +3,8 @@ import type { FieldError } from './field-errors.ts';
 
 // Control characters other than tab and newline, and halves of surrogate pairs.
 const UNSTORABLE = /[^\P{Cc}\t\n]|\p{Cs}/u;
+// No script piles up this many accents, and normalising them takes quadratic time.
+const PILE_OF_ACCENTS = /\p{M}{32}/u;
 
 export function characterCount(value: string): number {
   return [...value].length;
@@ -17,7 +19,7 @@ interface TextRules {
 function problemWith(value: string, { min = 0, max }: TextRules): FieldError | undefined {
   const length = characterCount(value);
   if (length > max) return { code: 'too_long', limit: max };
-  if (UNSTORABLE.test(value)) return { code: 'invalid_characters' };
+  if (UNSTORABLE.test(value) || PILE_OF_ACCENTS.test(value)) return { code: 'invalid_characters' };
   if (length >= min) return undefined;
   return length === 0 ? { code: 'required' } : { code: 'too_short', limit: min };
 }
@@ -27,6 +29,7 @@ export function text(rules: TextRules) {
   return z
     .string()
     .overwrite((value) => {
+      if (PILE_OF_ACCENTS.test(value)) return value;
       const lines = value.normalize('NFC').replace(/\r\n?/g, '\n').trim();
       return rules.multiline ? lines : lines.replace(/\s+/g, ' ');
     })

@@ -1,6 +1,15 @@
-import { useTranslation } from 'react-i18next';
-import { useState } from 'react';
+import { type Circle, type CircleAction, circlesApi } from '@puzzle-swap/domain/circles';
 import { router, useLocalSearchParams } from 'expo-router';
+import Inbox from 'lucide-react-native/icons/inbox';
+import Send from 'lucide-react-native/icons/send';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { nameOf } from '@/features/members/labels';
+import { MemberRow } from '@/features/members/MemberRow';
+import { deadlineText, stateOf } from '@/features/swaps/sentences';
+import { SWAP_VIEWS } from '@/features/swaps/views';
+import { useErrorText } from '@/i18n/errors';
+import { useApiMutation, useApiQuery, useIsOnline } from '@/platform/queries';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { ErrorText } from '@/ui/Field';
@@ -10,15 +19,6 @@ import { Screen } from '@/ui/Screen';
 import { Confirm } from '@/ui/Sheet';
 import { Unloaded } from '@/ui/States';
 import { Text } from '@/ui/Text';
-import { useErrorText } from '@/i18n/errors';
-import { useApiQuery, useApiMutation, useIsOnline } from '@/platform/queries';
-import Send from 'lucide-react-native/icons/send';
-import Inbox from 'lucide-react-native/icons/inbox';
-import { type Circle, type CircleAction, circlesApi } from '@puzzle-swap/domain/circles';
-import { nameOf } from '@/features/members/labels';
-import { MemberRow } from '@/features/members/MemberRow';
-import { deadlineText, stateOf } from '@/features/swaps/sentences';
-import { SWAP_VIEWS } from '@/features/swaps/views';
 import { LegRow } from './LegRow';
 import { circleStatus } from './sentences';
 
@@ -35,7 +35,9 @@ function CircleActions({ circle: { id, version, allowedActions } }: { circle: Ci
 
   return (
     <>
-      <ErrorText>{isOnline ? (act.error ? errorText(act.error) : undefined) : t('common.needsNetwork')}</ErrorText>
+      <ErrorText>
+        {isOnline ? (act.error ? errorText(act.error) : undefined) : t('common.needsNetwork')}
+      </ErrorText>
       {allowedActions.map((action) => (
         <Button
           key={action}
@@ -46,7 +48,15 @@ function CircleActions({ circle: { id, version, allowedActions } }: { circle: Ci
         />
       ))}
       {asking && (
-        <Confirm danger title={t(`wishes.circle.actions.${asking}`)} message={t('wishes.circle.endsForAll')} confirmLabel={t('swaps.yes')} cancelLabel={t('swaps.notNow')} onConfirm={() => run(asking)} onClose={() => setAsking(undefined)} />
+        <Confirm
+          danger
+          title={t(`wishes.circle.actions.${asking}`)}
+          message={t('wishes.circle.endsForAll')}
+          confirmLabel={t('swaps.yes')}
+          cancelLabel={t('swaps.notNow')}
+          onConfirm={() => run(asking)}
+          onClose={() => setAsking(undefined)}
+        />
       )}
     </>
   );
@@ -60,28 +70,56 @@ function CircleDetail({ circle }: { circle: Circle }) {
   function progressOf(leg: Circle['legs'][number]) {
     if (state === 'pending') {
       const agreed = agreedBy.includes(leg.fromUserId);
-      return <Text variant="label" tone={agreed ? 'brand' : 'attention'}>{t(agreed ? 'wishes.circle.agreed' : 'wishes.circle.notYet')}</Text>;
+      return (
+        <Text variant="label" tone={agreed ? 'brand' : 'attention'}>
+          {t(agreed ? 'wishes.circle.agreed' : 'wishes.circle.notYet')}
+        </Text>
+      );
     }
-    return <Text variant="label" tone="brand">{t(`swaps.states.${stateOf(leg)}`)}</Text>;
+    return (
+      <Text variant="label" tone="brand">
+        {t(`swaps.states.${stateOf(leg)}`)}
+      </Text>
+    );
   }
 
   return (
-    <Screen title={t('wishes.circleOf', { count: legs.length })} footer={circle.allowedActions.length > 0 && <CircleActions circle={circle} />}>
+    <Screen
+      title={t('wishes.circleOf', { count: legs.length })}
+      footer={circle.allowedActions.length > 0 && <CircleActions circle={circle} />}
+    >
       <Column gap="none">
         <Text variant="strong">{circleStatus(t, circle)}</Text>
-        {circle.deadlineAt && <Text variant="small" tone="muted">{deadlineText(t, { ...circle, circleId: circle.id })}</Text>}
+        {circle.deadlineAt && (
+          <Text variant="small" tone="muted">
+            {deadlineText(t, { ...circle, circleId: circle.id })}
+          </Text>
+        )}
       </Column>
       <Card>
         {legs.map((leg) => (
-          <LegRow key={leg.itemId} leg={leg} photo={leg.item.photo} href={leg.from.status === 'active' ? `/items/${leg.itemId}` : undefined}>
+          <LegRow
+            key={leg.itemId}
+            leg={leg}
+            photo={leg.item.photo}
+            href={leg.from.status === 'active' ? `/items/${leg.itemId}` : undefined}
+          >
             {progressOf(leg)}
           </LegRow>
         ))}
       </Card>
       {given && received && (
         <Card flush>
-          <MenuRow icon={Send} label={t('wishes.circle.giveThread', { name: nameOf(t, given.to) })} onPress={() => router.push(`/swaps/${given.swapId}`)} />
-          <MenuRow icon={Inbox} label={t('wishes.circle.receiveThread', { name: nameOf(t, received.from) })} onPress={() => router.push(`/swaps/${received.swapId}`)} />
+          <MenuRow
+            icon={Send}
+            label={t('wishes.circle.giveThread', { name: nameOf(t, given.to) })}
+            onPress={() => router.push(`/swaps/${given.swapId}`)}
+          />
+          <MenuRow
+            icon={Inbox}
+            label={t('wishes.circle.receiveThread', { name: nameOf(t, received.from) })}
+            onPress={() => router.push(`/swaps/${received.swapId}`)}
+          />
         </Card>
       )}
       <Card>
@@ -89,7 +127,9 @@ function CircleDetail({ circle }: { circle: Circle }) {
           <MemberRow key={from.id} member={from} />
         ))}
       </Card>
-      <Text variant="small" tone="muted">{t('wishes.circle.how')}</Text>
+      <Text variant="small" tone="muted">
+        {t('wishes.circle.how')}
+      </Text>
     </Screen>
   );
 }

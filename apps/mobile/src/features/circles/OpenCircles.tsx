@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
+import { circlesApi } from '@puzzle-swap/domain/circles';
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '@/platform/queries';
 import { Card } from '@/ui/Card';
 import { Column, Row } from '@/ui/Layout';
 import { Picture } from '@/ui/Picture';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
-import { useApiQuery } from '@/platform/queries';
-import { circlesApi } from '@puzzle-swap/domain/circles';
 import { circleStatus } from './sentences';
 
 export function OpenCircles() {
@@ -23,7 +23,12 @@ export function OpenCircles() {
               <Picture key={item.id} photo={item.photo} label={item.title} side={52} />
             ))}
           </Row>
-          <Text variant="strong" tone={circle.allowedActions.includes('agree') ? 'attention' : 'ink'}>{circleStatus(t, circle)}</Text>
+          <Text
+            variant="strong"
+            tone={circle.allowedActions.includes('agree') ? 'attention' : 'ink'}
+          >
+            {circleStatus(t, circle)}
+          </Text>
         </Card>
       ))}
     </Column>

@@ -1,4 +1,3 @@
-import { HeartButton } from '@/features/wishes/HeartButton';
 import { isApiError } from '@puzzle-swap/domain/core';
 import { type Item, isEditable, itemsApi } from '@puzzle-swap/domain/items';
 import { swapsApi } from '@puzzle-swap/domain/swaps';
@@ -11,6 +10,7 @@ import { MemberRow } from '@/features/members/MemberRow';
 import { SafetyMenu } from '@/features/moderation/SafetyMenu';
 import { PhotoViewer } from '@/features/photos/PhotoViewer';
 import { RequestSheet } from '@/features/swaps/RequestSheet';
+import { HeartButton } from '@/features/wishes/HeartButton';
 import { useMe } from '@/platform/account';
 import { useApiQuery, useIsOnline } from '@/platform/queries';
 import { Button } from '@/ui/Button';
@@ -113,9 +113,9 @@ function ItemDetail({ item }: { item: Item }) {
       <View style={styles.back}>
         <BackButton ground="card" />
         <Row>
-{!isOwn && item.status === 'swappable' && <HeartButton itemId={item.id} />}
-<SafetyMenu leave member={item.owner} about={{ type: 'item', id: item.id }} />
-</Row>
+          {!isOwn && item.status === 'swappable' && <HeartButton itemId={item.id} />}
+          <SafetyMenu leave member={item.owner} about={{ type: 'item', id: item.id }} />
+        </Row>
       </View>
       {requesting && <RequestSheet item={item} onClose={() => setRequesting(false)} />}
     </Screen>

@@ -1,4 +1,3 @@
-import { wishesApi } from '@puzzle-swap/domain/wishes';
 import { moderationApi } from '@puzzle-swap/domain/moderation';
 import {
   type MemberFrame,
@@ -7,6 +6,7 @@ import {
   screenOf,
   topicOf,
 } from '@puzzle-swap/domain/notifications';
+import { wishesApi } from '@puzzle-swap/domain/wishes';
 import { useQueryClient } from '@tanstack/react-query';
 import { router, usePathname } from 'expo-router';
 import type { TFunction } from 'i18next';
@@ -20,7 +20,8 @@ import { showToast } from '@/ui/Toast';
 import { showSystemNotification } from './system-notification';
 
 const LIVE_VIEWS = [
-  ...SWAP_VIEWS, wishesApi.list,
+  ...SWAP_VIEWS,
+  wishesApi.list,
   moderationApi.openCount,
   moderationApi.queue,
   moderationApi.sanctions,

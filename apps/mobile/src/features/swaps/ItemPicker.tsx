@@ -48,7 +48,11 @@ export function ItemPicker({ ownerId, wanted = [], value, onChange, ...field }: 
               <Picture photo={photos[0]} side={48} />
               <Column fill gap="none">
                 <Text variant="strong">{title}</Text>
-{isWanted(id) && <Text variant="label" tone="attention">{t('wishes.wantsThis')}</Text>}
+                {isWanted(id) && (
+                  <Text variant="label" tone="attention">
+                    {t('wishes.wantsThis')}
+                  </Text>
+                )}
               </Column>
               <Icon
                 glyph={checked ? CircleCheck : Circle}

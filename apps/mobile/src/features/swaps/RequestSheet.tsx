@@ -1,6 +1,6 @@
-import { wishesApi } from '@puzzle-swap/domain/wishes';
 import type { ItemCard } from '@puzzle-swap/domain/items';
 import { swapsApi } from '@puzzle-swap/domain/swaps';
+import { wishesApi } from '@puzzle-swap/domain/wishes';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useContactWarning } from '@/features/chat/use-contact-warning';
@@ -24,7 +24,9 @@ interface RequestSheetProps {
 export function RequestSheet({ item, offering = [], onClose }: RequestSheetProps) {
   const { t } = useTranslation();
   const [me, contact] = [useMe(), useContactWarning()];
-  const request = useApiMutation(swapsApi.request, { invalidates: [...SWAP_VIEWS, wishesApi.matches] });
+  const request = useApiMutation(swapsApi.request, {
+    invalidates: [...SWAP_VIEWS, wishesApi.matches],
+  });
   const wanted = useApiQuery(wishesApi.wantedInReturn, { params: { id: item.id } }).data?.items;
   const form = useSchemaForm({
     defaultValues: { offeredItemIds: offering, message: '' },

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { type Swap, type SwapAction, swapsApi } from '@puzzle-swap/domain/swaps';
 import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -73,7 +73,14 @@ export function SwapActions({ swap }: { swap: Swap }) {
           ))}
         </Row>
       )}
-      {swap.circleId && <Button kind={swap.state === 'pending' ? 'primary' : 'plain'} label={t('wishes.seeCircle')} style={styles.action} onPress={() => router.push(`/circles/${swap.circleId}`)} />}
+      {swap.circleId && (
+        <Button
+          kind={swap.state === 'pending' ? 'primary' : 'plain'}
+          label={t('wishes.seeCircle')}
+          style={styles.action}
+          onPress={() => router.push(`/circles/${swap.circleId}`)}
+        />
+      )}
       {swap.state === 'shipped_partial' && !swap.disputed && (
         <Button
           kind="plain"

@@ -1,8 +1,8 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { Swap, SwapItem, SwapState } from '@puzzle-swap/domain/swaps';
 import { router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Gift from 'lucide-react-native/icons/gift';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMe } from '@/platform/account';
@@ -47,7 +47,8 @@ function Side({ label, items, inCircle, live = true }: SideProps) {
         ))}
       </Row>
       <Text variant="caption" centered numberOfLines={2}>
-        {items.map((item) => item.title).join(', ') || t(inCircle ? 'wishes.inCircle' : 'swaps.gift')}
+        {items.map((item) => item.title).join(', ') ||
+          t(inCircle ? 'wishes.inCircle' : 'swaps.gift')}
       </Text>
     </Column>
   );
@@ -64,7 +65,12 @@ export function SwapSummary({ swap }: { swap: Swap }) {
       <Row gap="xs">
         <Side label={t('swaps.give')} items={give} inCircle={inCircle} />
         <Icon glyph={ArrowLeftRight} />
-        <Side label={t('swaps.get')} items={get} inCircle={inCircle} live={swap.partner.status === 'active'} />
+        <Side
+          label={t('swaps.get')}
+          items={get}
+          inCircle={inCircle}
+          live={swap.partner.status === 'active'}
+        />
       </Row>
       {reached >= 0 && (
         <Row gap="xs" align="flex-start">

@@ -49,7 +49,10 @@ export function nextStep(t: TFunction, swap: Swap, memberId: string): string {
 }
 
 /** What becomes of the swap, and when, if nobody does anything. */
-export function deadlineText(t: TFunction, swap: Pick<Swap, 'state' | 'deadlineAt' | 'disputed' | 'circleId'>): string | undefined {
+export function deadlineText(
+  t: TFunction,
+  swap: Pick<Swap, 'state' | 'deadlineAt' | 'disputed' | 'circleId'>,
+): string | undefined {
   if (!swap.deadlineAt) return undefined;
   const date = new Date(swap.deadlineAt);
   if (swap.disputed) return t('swaps.deadlines.disputed', { date });

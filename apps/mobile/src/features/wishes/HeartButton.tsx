@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
+import { wishesApi } from '@puzzle-swap/domain/wishes';
 import { useQueryClient } from '@tanstack/react-query';
+import Heart from 'lucide-react-native/icons/heart';
+import { useTranslation } from 'react-i18next';
+import { useErrorText } from '@/i18n/errors';
+import { keyOf, useApiMutation, useApiQuery } from '@/platform/queries';
 import { IconButton } from '@/ui/Button';
 import { showToast } from '@/ui/Toast';
-import { useErrorText } from '@/i18n/errors';
-import { useApiQuery, useApiMutation, keyOf } from '@/platform/queries';
-import { wishesApi } from '@puzzle-swap/domain/wishes';
-import Heart from 'lucide-react-native/icons/heart';
 import { WISH_VIEWS } from './views';
 
 export function HeartButton({ itemId }: { itemId: string }) {
@@ -20,11 +20,24 @@ export function HeartButton({ itemId }: { itemId: string }) {
 
   function toggle(): void {
     if (create.isPending || remove.isPending) return;
-    const show = (items: unknown[]) => client.setQueryData(keyOf(wishesApi.list, { query: { itemId } }), { items, nextCursor: null });
+    const show = (items: unknown[]) =>
+      client.setQueryData(keyOf(wishesApi.list, { query: { itemId } }), {
+        items,
+        nextCursor: null,
+      });
     const onError = (error: unknown) => showToast(errorText(error));
     if (wish) remove.mutate({ params: { id: wish.id } }, { onSuccess: () => show([]), onError });
     else create.mutate({ body: { itemId } }, { onSuccess: (made) => show([made]), onError });
   }
 
-  return <IconButton icon={Heart} ground="card" tone={isWished ? 'attention' : 'ink'} filled={isWished} label={t(isWished ? 'wishes.unheart' : 'wishes.heart')} onPress={toggle} />;
+  return (
+    <IconButton
+      icon={Heart}
+      ground="card"
+      tone={isWished ? 'attention' : 'ink'}
+      filled={isWished}
+      label={t(isWished ? 'wishes.unheart' : 'wishes.heart')}
+      onPress={toggle}
+    />
+  );
 }

@@ -1,6 +1,16 @@
-import { useTranslation } from 'react-i18next';
-import { useState } from 'react';
+import { circlesApi } from '@puzzle-swap/domain/circles';
+import { type Match, wishesApi } from '@puzzle-swap/domain/wishes';
 import { router } from 'expo-router';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LegRow } from '@/features/circles/LegRow';
+import { distanceText } from '@/features/places/labels';
+import { RequestSheet } from '@/features/swaps/RequestSheet';
+import { SWAP_VIEWS } from '@/features/swaps/views';
+import { useErrorText } from '@/i18n/errors';
+import { useApiMutation, useIsOnline } from '@/platform/queries';
 import { Button, IconButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
@@ -10,16 +20,6 @@ import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/Toast';
 import { space } from '@/ui/theme';
-import { useErrorText } from '@/i18n/errors';
-import { useApiMutation, useIsOnline } from '@/platform/queries';
-import { circlesApi } from '@puzzle-swap/domain/circles';
-import X from 'lucide-react-native/icons/x';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import { type Match, wishesApi } from '@puzzle-swap/domain/wishes';
-import { LegRow } from '@/features/circles/LegRow';
-import { distanceText } from '@/features/places/labels';
-import { RequestSheet } from '@/features/swaps/RequestSheet';
-import { SWAP_VIEWS } from '@/features/swaps/views';
 
 type Leg = Match['legs'][number];
 
@@ -38,9 +38,27 @@ function DirectSwap({ give, get }: { give: Leg; get: Leg }) {
         <Icon glyph={ArrowLeftRight} />
         {picture(get)}
       </Row>
-      <Text>{t('wishes.directText', { name: get.from.displayName, give: give.item.title, get: get.item.title, distance: distanceText(t, get.distanceBand) })}</Text>
-      <Button kind="soft" label={t('wishes.propose')} disabled={!useIsOnline()} onPress={() => setRequesting(true)} />
-      {requesting && <RequestSheet item={get.item} offering={[give.itemId]} onClose={() => setRequesting(false)} />}
+      <Text>
+        {t('wishes.directText', {
+          name: get.from.displayName,
+          give: give.item.title,
+          get: get.item.title,
+          distance: distanceText(t, get.distanceBand),
+        })}
+      </Text>
+      <Button
+        kind="soft"
+        label={t('wishes.propose')}
+        disabled={!useIsOnline()}
+        onPress={() => setRequesting(true)}
+      />
+      {requesting && (
+        <RequestSheet
+          item={get.item}
+          offering={[give.itemId]}
+          onClose={() => setRequesting(false)}
+        />
+      )}
     </>
   );
 }
@@ -48,7 +66,9 @@ function DirectSwap({ give, get }: { give: Leg; get: Leg }) {
 function CircleProposal({ legs }: { legs: Leg[] }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  const start = useApiMutation(circlesApi.start, { invalidates: [...SWAP_VIEWS, wishesApi.matches] });
+  const start = useApiMutation(circlesApi.start, {
+    invalidates: [...SWAP_VIEWS, wishesApi.matches],
+  });
   const begin = () =>
     start.mutateAsync({ body: { itemIds: legs.map((leg) => leg.itemId) } }).then(
       ({ id }) => router.push(`/circles/${id}`),
@@ -57,9 +77,19 @@ function CircleProposal({ legs }: { legs: Leg[] }) {
   return (
     <>
       {legs.map((leg) => (
-        <LegRow key={leg.itemId} leg={leg} photo={leg.item.photos[0]} href={`/items/${leg.itemId}`} />
+        <LegRow
+          key={leg.itemId}
+          leg={leg}
+          photo={leg.item.photos[0]}
+          href={`/items/${leg.itemId}`}
+        />
       ))}
-      <Button label={t('wishes.start')} busy={start.isPending} disabled={!useIsOnline()} onPress={begin} />
+      <Button
+        label={t('wishes.start')}
+        busy={start.isPending}
+        disabled={!useIsOnline()}
+        onPress={begin}
+      />
     </>
   );
 }
@@ -72,10 +102,25 @@ export function MatchCard({ match: { id, legs } }: { match: Match }) {
   return (
     <Column gap="none" style={{ marginBottom: space.md }}>
       <Row justify="space-between">
-        <Text variant="heading">{legs.length === 2 ? t('wishes.direct') : t('wishes.circleOf', { count: legs.length })}</Text>
-        <IconButton icon={X} tone="muted" label={t('wishes.dismiss')} onPress={() => dismiss.mutate({ params: { id } }, { onError: (error) => showToast(errorText(error)) })} />
+        <Text variant="heading">
+          {legs.length === 2 ? t('wishes.direct') : t('wishes.circleOf', { count: legs.length })}
+        </Text>
+        <IconButton
+          icon={X}
+          tone="muted"
+          label={t('wishes.dismiss')}
+          onPress={() =>
+            dismiss.mutate({ params: { id } }, { onError: (error) => showToast(errorText(error)) })
+          }
+        />
       </Row>
-      <Card>{give && get && legs.length === 2 ? <DirectSwap give={give} get={get} /> : <CircleProposal legs={legs} />}</Card>
+      <Card>
+        {give && get && legs.length === 2 ? (
+          <DirectSwap give={give} get={get} />
+        ) : (
+          <CircleProposal legs={legs} />
+        )}
+      </Card>
     </Column>
   );
 }

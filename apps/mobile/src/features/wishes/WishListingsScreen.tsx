@@ -1,21 +1,23 @@
-import { useTranslation } from 'react-i18next';
+import { itemsApi, tableFiltersSchema } from '@puzzle-swap/domain/items';
 import { useLocalSearchParams } from 'expo-router';
+import Heart from 'lucide-react-native/icons/heart';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ItemRow } from '@/features/items/ItemRow';
+import { whereIs } from '@/features/items/labels';
+import { useApiPages } from '@/platform/queries';
 import { PagedList } from '@/ui/PagedList';
 import { Screen } from '@/ui/Screen';
 import { Empty } from '@/ui/States';
 import { space } from '@/ui/theme';
-import { useApiPages } from '@/platform/queries';
-import Heart from 'lucide-react-native/icons/heart';
-import { itemsApi, tableFiltersSchema } from '@puzzle-swap/domain/items';
-import { ItemRow } from '@/features/items/ItemRow';
-import { whereIs } from '@/features/items/labels';
 
 /** What meets a loose wish now. Its filters are the address's parameters, as in the API. */
 export function WishListingsScreen() {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ title?: string }>();
-  const listings = useApiPages(itemsApi.table, { query: tableFiltersSchema.safeParse(params).data ?? {} });
+  const listings = useApiPages(itemsApi.table, {
+    query: tableFiltersSchema.safeParse(params).data ?? {},
+  });
   return (
     <Screen scroll={false} title={params.title ?? ''}>
       <PagedList

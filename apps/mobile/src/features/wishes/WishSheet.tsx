@@ -1,13 +1,13 @@
+import { SCOPES, type Scope } from '@puzzle-swap/domain/items';
+import { wishesApi, wishInputSchema } from '@puzzle-swap/domain/wishes';
 import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '@/platform/queries';
 import { Button } from '@/ui/Button';
 import { SingleChoice } from '@/ui/Choices';
 import { ErrorText } from '@/ui/Field';
 import { Sheet } from '@/ui/Sheet';
 import { TextField } from '@/ui/TextField';
 import { useSchemaForm } from '@/ui/use-schema-form';
-import { useApiMutation } from '@/platform/queries';
-import { SCOPES, type Scope } from '@puzzle-swap/domain/items';
-import { wishesApi, wishInputSchema } from '@puzzle-swap/domain/wishes';
 import { WISH_VIEWS } from './views';
 
 export function WishSheet({ onClose }: { onClose(): void }) {
@@ -26,8 +26,17 @@ export function WishSheet({ onClose }: { onClose(): void }) {
   );
   return (
     <Sheet title={t('wishes.add')} dirty={form.isDirty} footer={footer} onClose={onClose}>
-      <TextField {...form.text('words')} label={t('wishes.words')} hint={t('wishes.wordsHint')} onSubmitEditing={form.submit} />
-      <SingleChoice {...form.control('scope')} label={t('items.scope')} options={SCOPES.map((value) => ({ value, label: t(`items.scopes.${value}`) }))} />
+      <TextField
+        {...form.text('words')}
+        label={t('wishes.words')}
+        hint={t('wishes.wordsHint')}
+        onSubmitEditing={form.submit}
+      />
+      <SingleChoice
+        {...form.control('scope')}
+        label={t('items.scope')}
+        options={SCOPES.map((value) => ({ value, label: t(`items.scopes.${value}`) }))}
+      />
     </Sheet>
   );
 }

@@ -1,7 +1,14 @@
-import { useTranslation } from 'react-i18next';
-import { useState } from 'react';
+import { wishesApi } from '@puzzle-swap/domain/wishes';
 import { router, useLocalSearchParams } from 'expo-router';
-import { View, StyleSheet } from 'react-native';
+import Heart from 'lucide-react-native/icons/heart';
+import Plus from 'lucide-react-native/icons/plus';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { OpenCircles } from '@/features/circles/OpenCircles';
+import { useReadsTopic, useUnreadCount } from '@/features/notifications/use-unread-topic';
+import { useApiPages, useRefreshOnFocus } from '@/platform/queries';
 import { Button } from '@/ui/Button';
 import { Segmented } from '@/ui/Choices';
 import { PagedList } from '@/ui/PagedList';
@@ -9,20 +16,17 @@ import { Screen } from '@/ui/Screen';
 import { Empty } from '@/ui/States';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
-import { useApiPages, useRefreshOnFocus } from '@/platform/queries';
-import { wishesApi } from '@puzzle-swap/domain/wishes';
-import Heart from 'lucide-react-native/icons/heart';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import Plus from 'lucide-react-native/icons/plus';
-import { OpenCircles } from '@/features/circles/OpenCircles';
-import { useReadsTopic, useUnreadCount } from '@/features/notifications/use-unread-topic';
 import { MatchCard } from './MatchCard';
 import { WishRow } from './WishRow';
 import { WishSheet } from './WishSheet';
 
 function PrivacyNote() {
   const { t } = useTranslation();
-  return <Text variant="small" tone="muted" style={{ marginBottom: space.md }}>{t('wishes.privacy')}</Text>;
+  return (
+    <Text variant="small" tone="muted" style={{ marginBottom: space.md }}>
+      {t('wishes.privacy')}
+    </Text>
+  );
 }
 
 function Matches() {
@@ -67,7 +71,9 @@ export function WishesScreen() {
   const view = useLocalSearchParams<{ view?: string }>().view === 'mine' ? 'mine' : 'matches';
   const [adding, setAdding] = useState(false);
   const matches = useApiPages(wishesApi.matches, { query: {} });
-  const count = matches.data?.length ? ` · ${matches.data.length}${matches.hasNextPage ? '+' : ''}` : '';
+  const count = matches.data?.length
+    ? ` · ${matches.data.length}${matches.hasNextPage ? '+' : ''}`
+    : '';
   const options = [
     { value: 'matches', label: t('wishes.matches') + count },
     { value: 'mine', label: t('wishes.mine'), badge: useUnreadCount('wishes') },
@@ -81,9 +87,28 @@ export function WishesScreen() {
   }
 
   return (
-    <Screen root scroll={false} title={t('common.tabs.wishes')} actions={<Button pill kind="soft" icon={Plus} label={t('wishes.addShort')} aria-label={t('wishes.add')} onPress={add} />}>
+    <Screen
+      root
+      scroll={false}
+      title={t('common.tabs.wishes')}
+      actions={
+        <Button
+          pill
+          kind="soft"
+          icon={Plus}
+          label={t('wishes.addShort')}
+          aria-label={t('wishes.add')}
+          onPress={add}
+        />
+      }
+    >
       <View style={styles.switcher}>
-        <Segmented label={t('common.tabs.wishes')} options={options} value={view} onChange={(next) => router.setParams({ view: next })} />
+        <Segmented
+          label={t('common.tabs.wishes')}
+          options={options}
+          value={view}
+          onChange={(next) => router.setParams({ view: next })}
+        />
       </View>
       {view === 'mine' ? <MyWishes /> : <Matches />}
       {adding && <WishSheet onClose={() => setAdding(false)} />}

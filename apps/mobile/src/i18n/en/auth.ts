@@ -63,7 +63,6 @@ export const auth = {
     email_unconfirmed: 'Confirm your e-mail address first, from your profile.',
     invitation_needed: 'Enter a valid invitation code.',
     no_mail: 'This community sends no mail. Ask its host.',
-mail_down: "Mail cannot be sent right now. Try again later.",
-
+    mail_down: 'Mail cannot be sent right now. Try again later.',
   },
 };

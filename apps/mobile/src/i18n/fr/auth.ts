@@ -66,7 +66,6 @@ export const auth: typeof english = {
     email_unconfirmed: 'Confirmez d’abord votre adresse e-mail, depuis votre profil.',
     invitation_needed: 'Saisissez un code d’invitation valable.',
     no_mail: 'Cette communauté n’envoie pas d’e-mails. Adressez-vous à la personne qui l’héberge.',
-mail_down: "L’envoi d’e-mails est impossible pour le moment. Réessayez plus tard.",
-
+    mail_down: 'L’envoi d’e-mails est impossible pour le moment. Réessayez plus tard.',
   },
 };
