@@ -1,7 +1,21 @@
 import { type AnyInput, type CallOptions, createCall, send, withToken } from '@puzzle-swap/client';
 import { type Endpoint, isApiError } from '@puzzle-swap/domain/core';
+import { membersApi } from '@puzzle-swap/domain/members';
+import { checkReachability, isUnreachable } from './reachability';
 import { serverUrl } from './server-address';
-import { getAccessToken } from './session';
+import { getAccessToken, setMe, useSession } from './session';
+
+async function withAccessToken(attempt: (token: string) => Promise<Response>): Promise<Response> {
+  const memberId = useSession.getState().me?.id;
+  const token = await getAccessToken();
+  try {
+    return await attempt(token);
+  } catch (error) {
+    const isStillHere = useSession.getState().me?.id === memberId;
+    if (!isApiError(error, 'unauthenticated') || !isStillHere) throw error;
+    return attempt(await getAccessToken(token));
+  }
+}
 
 /** Sends as the signed-in member, renewing the access token when it has run out. */
 export async function sendAsMember(
@@ -9,14 +23,25 @@ export async function sendAsMember(
   input?: AnyInput,
   options?: CallOptions,
 ): Promise<Response> {
-  const attempt = (token: string) => send(serverUrl(), endpoint, input, withToken(token, options));
-  const token = await getAccessToken();
   try {
-    return await attempt(token);
+    return await withAccessToken((token) =>
+      send(serverUrl(), endpoint, input, withToken(token, options)),
+    );
   } catch (error) {
-    if (!isApiError(error, 'unauthenticated')) throw error;
-    return attempt(await getAccessToken(token));
+    // Leaving a screen aborts its calls, which says nothing about the network.
+    const wasDropped = options?.signal?.reason?.name === 'AbortError';
+    if (isUnreachable(error) && !wasDropped) checkReachability();
+    if (isApiError(error, 'suspended') && endpoint !== membersApi.me) void refreshMe();
+    throw error;
   }
 }
 
 export const call = createCall(sendAsMember);
+
+/** Brings the stored member up to date, if the server can be reached. */
+export async function refreshMe(): Promise<void> {
+  const asked = useSession.getState().me;
+  const me = await call(membersApi.me).catch(() => undefined);
+  // A change made here while the reply was on its way is newer than the reply.
+  if (me && useSession.getState().me === asked) await setMe(me);
+}

@@ -2,18 +2,20 @@ import type { AnyInput, CallOptions } from '@puzzle-swap/client';
 import type { Endpoint, EndpointInput, Page, Reply } from '@puzzle-swap/domain/core';
 import {
   type InfiniteData,
+  infiniteQueryOptions,
   keepPreviousData,
   onlineManager,
   type QueryClient,
+  queryOptions,
   useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { getRandomBytes } from 'expo-crypto';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useSyncExternalStore } from 'react';
 import { call } from './api';
+import { randomId } from './random-id';
 
 const callAny = call as <T>(
   endpoint: Endpoint,
@@ -38,6 +40,13 @@ interface QueryOptions {
   keepPrevious?: boolean;
 }
 
+export function queryOf<E extends Endpoint>(endpoint: E, input: EndpointInput<E>) {
+  return queryOptions<Reply<E>>({
+    queryKey: keyOf(endpoint, input),
+    queryFn: ({ signal }) => callAny<Reply<E>>(endpoint, input, { signal }),
+  });
+}
+
 export function useApiQuery<E extends Endpoint>(
   endpoint: E,
   input: EndpointInput<E>,
@@ -45,8 +54,7 @@ export function useApiQuery<E extends Endpoint>(
 ) {
   return useQuery<Reply<E>>({
     ...options,
-    queryKey: keyOf(endpoint, input),
-    queryFn: ({ signal }) => callAny<Reply<E>>(endpoint, input, { signal }),
+    ...queryOf(endpoint, input),
     ...(keepPrevious && { placeholderData: keepPreviousData as never }),
   });
 }
@@ -55,20 +63,26 @@ type ItemOf<E extends Endpoint> = Reply<E> extends Page<infer Item> ? Item : nev
 
 const flatten = <Item>(data: InfiniteData<Page<Item>>) => data.pages.flatMap((page) => page.items);
 
+export function pagesOf<E extends Endpoint>(endpoint: E, input: EndpointInput<E>) {
+  const { query } = input as AnyInput;
+  return infiniteQueryOptions({
+    queryKey: [...keyOf(endpoint, input), 'pages'],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      callAny<Page<ItemOf<E>>>(endpoint, { ...input, query: { ...query, cursor } }, { signal }),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+}
+
 /** Follows a list's cursors. `data` is every item loaded so far. */
 export function useApiPages<E extends Endpoint>(
   endpoint: E,
   input: EndpointInput<E>,
   { keepPrevious, ...options }: QueryOptions = {},
 ) {
-  const { query } = input as AnyInput;
   return useInfiniteQuery({
     ...options,
-    queryKey: [...keyOf(endpoint, input), 'pages'],
-    queryFn: ({ pageParam: cursor, signal }) =>
-      callAny<Page<ItemOf<E>>>(endpoint, { ...input, query: { ...query, cursor } }, { signal }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...pagesOf(endpoint, input),
     select: flatten<ItemOf<E>>,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
@@ -86,7 +100,7 @@ export function useApiMutation<E extends Endpoint>(
   async function mutationFn(input: EndpointInput<E>): Promise<Reply<E>> {
     const request = JSON.stringify(input);
     if (unanswered.current?.request !== request) {
-      unanswered.current = { request, idempotencyKey: getRandomBytes(16).join('.') };
+      unanswered.current = { request, idempotencyKey: randomId() };
     }
     const reply = await callAny<Reply<E>>(endpoint, input, unanswered.current);
     unanswered.current = undefined;

@@ -1,14 +1,17 @@
 import type { Photo } from '@puzzle-swap/domain/photos';
 import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image';
+import { useEffect, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useAddress } from '@/platform/photo-copies';
+import { useIsOnline } from '@/platform/queries';
 import { serverUrl } from '@/platform/server-address';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { fonts, makeStyles, radius } from './theme';
 
 interface PictureProps {
-  /** A photo on the server, or the address of one on the device. */
+  /** A photo on the server, a copy on the device, or an address. */
   photo: Photo | string | null | undefined;
   /** Leave it out when the text beside the photo already names it. */
   label?: string;
@@ -19,18 +22,33 @@ interface PictureProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function sourceOf(photo: Photo | string, full: boolean | undefined) {
-  if (typeof photo === 'string') return { uri: photo };
-  // Cached by id, so that an expired link does not blank a photo that the device has.
-  return {
-    uri: serverUrl() + (full ? photo.url : photo.thumbUrl),
-    cacheKey: `${photo.publicId}-${full ? 'full' : 'thumb'}`,
-  };
+// Cached by id, so that an expired link does not blank a photo that the device has.
+function sourceOf({ publicId, url, thumbUrl }: Photo, size: 'full' | 'thumb') {
+  return { uri: serverUrl() + (size === 'full' ? url : thumbUrl), cacheKey: `${publicId}-${size}` };
+}
+
+/** The best that can be had: the full size falls back on the thumbnail that a list has shown. */
+function useSource(photo: PictureProps['photo'], full: boolean | undefined) {
+  const isOnline = useIsOnline();
+  const address = useAddress(typeof photo === 'string' ? photo : undefined);
+  const [failed, setFailed] = useState<string[]>([]);
+  // What failed for want of a network gets another chance when it returns.
+  useEffect(() => {
+    if (isOnline) setFailed((uris) => (uris.length > 0 ? [] : uris));
+  }, [isOnline]);
+
+  const sizes = full ? (['full', 'thumb'] as const) : (['thumb'] as const);
+  const sources =
+    typeof photo === 'object' && photo ? sizes.map((size) => sourceOf(photo, size)) : [];
+  const source = [...sources, ...(address ? [{ uri: address }] : [])].find(
+    ({ uri }) => !failed.includes(uri),
+  );
+  return { source, onError: () => source && setFailed([...failed, source.uri]) };
 }
 
 export function Picture({ photo, label = '', full, side, fit = 'cover', style }: PictureProps) {
   const styles = useStyles();
-  const source = photo && sourceOf(photo, full);
+  const { source, onError } = useSource(photo, full);
   return (
     <View
       style={[
@@ -46,6 +64,7 @@ export function Picture({ photo, label = '', full, side, fit = 'cover', style }:
           accessibilityLabel={label}
           contentFit={fit}
           style={StyleSheet.absoluteFill}
+          onError={onError}
         />
       ) : (
         <Icon glyph={ImageOff} tone="muted" />

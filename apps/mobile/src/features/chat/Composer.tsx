@@ -1,86 +1,86 @@
-import { chatApi } from '@puzzle-swap/domain/chat';
-import { isApiError } from '@puzzle-swap/domain/core';
-import type { Photo } from '@puzzle-swap/domain/photos';
-import { useMutation } from '@tanstack/react-query';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Send from 'lucide-react-native/icons/send';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { pickPhotos, uploadPhoto } from '@/features/photos/pick';
-import { useErrorText, useFieldErrorText } from '@/i18n/errors';
-import { useApiMutation } from '@/platform/queries';
-import { Button, IconButton } from '@/ui/Button';
+import { useWindowDimensions } from 'react-native';
+import { pickPhotos } from '@/features/photos/pick';
+import { useFieldErrorText } from '@/i18n/errors';
+import { useOutbox } from '@/platform/outbox';
+import { DRAFT, useRemembered } from '@/platform/use-remembered';
+import { IconButton } from '@/ui/Button';
 import { ErrorText } from '@/ui/Field';
 import { Column, Row } from '@/ui/Layout';
 import { Picture } from '@/ui/Picture';
-import { Input } from '@/ui/TextField';
+import { MessageInput } from './MessageInput';
+import { checkBody, type MessageDraft, sendMessage } from './send-message';
 import { useContactWarning } from './use-contact-warning';
 
-export function Composer({ swapId }: { swapId: string }) {
-  const { t } = useTranslation();
-  const [errorText, fieldErrorText, contact] = [
-    useErrorText(),
-    useFieldErrorText(),
-    useContactWarning(),
-  ];
-  const [body, setBody] = useState('');
-  const upload = useMutation<Photo, Error, string>({
-    networkMode: 'always',
-    mutationFn: uploadPhoto,
-  });
-  const send = useApiMutation(chatApi.send, { invalidates: [chatApi.messages] });
-  const { data: photo, variables: localPhoto } = upload;
-  const canSend = !send.isPending && (localPhoto ? photo !== undefined : body.trim() !== '');
+const BLANK: MessageDraft = { body: '' };
 
-  function onSuccess(): void {
-    // Keeps whatever was typed while the message was on its way.
-    setBody((typed) => (typed.startsWith(body) ? typed.slice(body.length) : typed));
-    upload.reset();
+interface MessageFormProps {
+  draft: MessageDraft;
+  onChange(draft: MessageDraft): void;
+  onSend(draft: MessageDraft): Promise<void>;
+}
+
+export function MessageForm({ draft, onChange, onSend }: MessageFormProps) {
+  const { t } = useTranslation();
+  const [textOf, contact] = [useFieldErrorText(), useContactWarning()];
+  const { height } = useWindowDimensions();
+  const [problem, setProblem] = useState<string>();
+  // The member can type on while a photo is being shrunk.
+  const latest = useRef(draft);
+  latest.current = draft;
+  const canSend = draft.photo !== undefined || draft.body.trim() !== '';
+
+  function change(part: Partial<MessageDraft>): void {
+    setProblem(undefined);
+    onChange({ ...latest.current, ...part });
+  }
+
+  function send(body: string): void {
+    onChange(BLANK);
+    onSend({ body, photo: draft.photo }).catch(() => {
+      onChange(draft);
+      setProblem(t('outbox.deviceFull'));
+    });
   }
 
   function submit(): void {
-    if (canSend)
-      contact.guard(body, () =>
-        send.mutate({ params: { id: swapId }, body: { body, photo } }, { onSuccess }),
-      );
+    if (!canSend) return;
+    const { body, error } = checkBody(draft);
+    if (error) setProblem(textOf(error));
+    else contact.guard(body, () => send(body));
   }
 
-  const error = upload.error ?? send.error;
-  const bodyError = isApiError(error) && error.fields?.body;
   return (
     <>
-      {error && <ErrorText>{bodyError ? fieldErrorText(bodyError) : errorText(error)}</ErrorText>}
-      {localPhoto && (
+      <ErrorText>{problem}</ErrorText>
+      {draft.photo ? (
         <Row>
-          <Picture photo={localPhoto} side={64} />
-          <IconButton icon={X} label={t('photos.remove')} onPress={upload.reset} />
-          {upload.isError && (
-            <Button
-              pill
-              kind="soft"
-              label={t('common.retry')}
-              onPress={() => upload.mutate(localPhoto)}
-            />
-          )}
+          <Picture photo={draft.photo} side={64} />
+          <IconButton
+            icon={X}
+            label={t('photos.remove')}
+            onPress={() => change({ photo: undefined })}
+          />
         </Row>
-      )}
-      <Row>
+      ) : null}
+      <Row align="flex-end">
         <IconButton
           icon={ImageIcon}
           label={t('chat.addPhoto')}
-          onPress={() => pickPhotos('library', 1).then(([uri]) => uri && upload.mutate(uri))}
+          onPress={() => pickPhotos('library', 1).then(([photo]) => photo && change({ photo }))}
         />
         <Column fill>
-          <Input
-            pill
+          <MessageInput
             label={t('chat.message')}
             placeholder={t('chat.message')}
-            value={body}
-            onChangeText={setBody}
-            onSubmitEditing={submit}
-            blurOnSubmit={false}
-            enterKeyHint="send"
+            value={draft.body}
+            maxHeight={height / 5}
+            onChangeText={(body) => change({ body })}
+            onEnter={submit}
           />
         </Column>
         <IconButton
@@ -94,5 +94,18 @@ export function Composer({ swapId }: { swapId: string }) {
       </Row>
       {contact.dialog}
     </>
+  );
+}
+
+/** What is typed here stays on the device until it is sent. */
+export function Composer({ swapId }: { swapId: string }) {
+  const outbox = useOutbox();
+  const [draft = BLANK, setDraft] = useRemembered(`${DRAFT}/${swapId}`, BLANK);
+  return (
+    <MessageForm
+      draft={draft}
+      onChange={setDraft}
+      onSend={(message) => outbox.add(sendMessage, { ...message, swapId })}
+    />
   );
 }

@@ -1,32 +1,26 @@
 import type { Message } from '@puzzle-swap/domain/chat';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { isFromBlocked } from '@/features/blocks/is-from-blocked';
-import { PhotoViewer } from '@/features/photos/PhotoViewer';
+import { ReportButton } from '@/features/moderation/ReportButton';
 import { useMe } from '@/platform/account';
 import { Button } from '@/ui/Button';
-import { Picture } from '@/ui/Picture';
-import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
-import { makeStyles, radius, space } from '@/ui/theme';
+import { space } from '@/ui/theme';
+import { Bubble } from './Bubble';
 
-/** `text` is the body, or a system message's sentence. */
-export function MessageBubble({
-  message,
-  text,
-  isOwn,
-}: {
+interface MessageBubbleProps {
   message: Message;
+  /** The body, or a system message's sentence. */
   text: string;
-  isOwn: boolean;
-}) {
+}
+
+export const MessageBubble = memo(function MessageBubble({ message, text }: MessageBubbleProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const [enlarged, setEnlarged] = useState(false);
   const [revealed, setRevealed] = useState(false);
   const me = useMe();
-  const { photo } = message;
+  const { photo, body, senderId } = message;
   if (isFromBlocked(message, me) && !revealed) {
     return <Button kind="plain" label={t('blocks.reveal')} onPress={() => setRevealed(true)} />;
   }
@@ -37,36 +31,17 @@ export function MessageBubble({
       </Text>
     );
   }
+  const isOwn = senderId === me.id;
   return (
-    <View style={[styles.bubble, isOwn && styles.own]}>
-      {photo && (
-        <Tappable aria-label={t('photos.enlarge')} onPress={() => setEnlarged(true)}>
-          <Picture photo={photo} side={200} />
-        </Tappable>
-      )}
-      {message.body || !photo ? (
-        <Text selectable tone={isOwn ? 'onBrand' : 'ink'}>
-          {text}
-        </Text>
-      ) : null}
-      {enlarged && photo && <PhotoViewer photo={photo} onClose={() => setEnlarged(false)} />}
-    </View>
+    <Bubble
+      kind={isOwn ? 'own' : 'theirs'}
+      photo={photo}
+      text={photo ? body : text}
+      aside={
+        !isOwn && !message.removed && <ReportButton target={{ type: 'message', id: message.id }} />
+      }
+    />
   );
-}
+});
 
-const useStyles = makeStyles((colors) => ({
-  system: { paddingVertical: space.sm },
-  bubble: {
-    alignSelf: 'flex-start',
-    maxWidth: '82%',
-    gap: space.sm,
-    marginVertical: space.xs,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    backgroundColor: colors.card,
-    borderColor: colors.line,
-    borderWidth: 1,
-    borderRadius: radius.card,
-  },
-  own: { alignSelf: 'flex-end', backgroundColor: colors.brand, borderColor: colors.brand },
-}));
+const styles = StyleSheet.create({ system: { paddingVertical: space.sm } });

@@ -1,41 +1,37 @@
 import { itemsApi } from '@puzzle-swap/domain/items';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ShownItem } from '@/features/items/save-item';
+import { useForgetDeleted } from '@/features/items/use-forget-deleted';
+import { useItem } from '@/features/items/use-item';
 import { OWN_ITEM_VIEWS } from '@/features/items/views';
 import { useErrorText } from '@/i18n/errors';
-import { useApiMutation, useApiQuery } from '@/platform/queries';
+import { useApiMutation, useIsOnline } from '@/platform/queries';
 import { Button } from '@/ui/Button';
 import { goBack, Screen } from '@/ui/Screen';
 import { Confirm } from '@/ui/Sheet';
 import { Unloaded } from '@/ui/States';
 import { draftOf } from './draft';
 import { ItemForm } from './ItemForm';
+import { useItemForm } from './use-item-form';
+import { useSaveEdit } from './use-save-edit';
 
-export function EditItemScreen() {
+function DeleteButton({ id, onDeleted }: { id: string; onDeleted(): void }) {
   const { t } = useTranslation();
-  const errorText = useErrorText();
-  const params = { id: useLocalSearchParams<{ id: string }>().id };
-  const item = useApiQuery(itemsApi.get, { params });
-  const update = useApiMutation(itemsApi.update, { invalidates: OWN_ITEM_VIEWS });
+  const [errorText, isOnline, forget] = [useErrorText(), useIsOnline(), useForgetDeleted()];
   const remove = useApiMutation(itemsApi.remove, { invalidates: OWN_ITEM_VIEWS });
-  const [deleting, setDeleting] = useState(false);
-
-  if (!item.data) {
-    return (
-      <Screen title={t('editor.editTitle')}>
-        <Unloaded query={item} />
-      </Screen>
-    );
-  }
+  const [asking, setAsking] = useState(false);
+  const onSuccess = () => forget([id]).then(onDeleted);
   return (
-    <ItemForm
-      title={t('editor.editTitle')}
-      initial={draftOf(item.data)}
-      onSave={(body) => update.mutateAsync({ params, body }).then(goBack)}
-    >
-      <Button kind="danger" label={t('common.delete')} onPress={() => setDeleting(true)} />
-      {deleting && (
+    <>
+      <Button
+        kind="danger"
+        label={t(isOnline ? 'common.delete' : 'editor.deleteOffline')}
+        disabled={!isOnline}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
         <Confirm
           danger
           title={t('editor.deleteTitle')}
@@ -43,10 +39,40 @@ export function EditItemScreen() {
           confirmLabel={t('common.delete')}
           busy={remove.isPending}
           error={remove.error ? errorText(remove.error) : undefined}
-          onConfirm={() => remove.mutate({ params }, { onSuccess: () => router.dismissTo('/box') })}
-          onClose={() => setDeleting(false)}
+          onConfirm={() => remove.mutate({ params: { id } }, { onSuccess })}
+          onClose={() => setAsking(false)}
         />
       )}
+    </>
+  );
+}
+
+function EditForm({ opened }: { opened: ShownItem }) {
+  const { t } = useTranslation();
+  const save = useSaveEdit(opened);
+  const form = useItemForm(draftOf(opened), (item) => save(item).then(goBack));
+  const [isDeleted, setDeleted] = useState(false);
+  // After the render that lifts the question about unsaved changes.
+  useEffect(() => {
+    if (isDeleted) router.dismissTo('/box');
+  }, [isDeleted]);
+  return (
+    <ItemForm title={t('editor.editTitle')} form={form} dirty={form.isDirty && !isDeleted}>
+      <DeleteButton id={opened.id} onDeleted={() => setDeleted(true)} />
     </ItemForm>
+  );
+}
+
+export function EditItemScreen() {
+  const { t } = useTranslation();
+  const { item, query } = useItem(useLocalSearchParams<{ id: string }>().id);
+  // Held, so that nothing which happens to the item meanwhile takes away what is being typed.
+  const [opened, setOpened] = useState(item);
+  if (item && !opened) setOpened(item);
+  if (opened) return <EditForm opened={opened} />;
+  return (
+    <Screen title={t('editor.editTitle')}>
+      <Unloaded query={query} />
+    </Screen>
   );
 }

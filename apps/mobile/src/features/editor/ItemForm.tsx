@@ -1,89 +1,76 @@
-import { type ItemInput, itemInputSchema } from '@puzzle-swap/domain/items';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useContactWarning } from '@/features/chat/use-contact-warning';
-import { categoryOptions, conditionOptions } from '@/features/items/labels';
+import { categoryOptions } from '@/features/items/labels';
 import { Button } from '@/ui/Button';
 import { SingleChoice } from '@/ui/Choices';
-import { ErrorText } from '@/ui/Field';
+import { Row } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
 import { TextField } from '@/ui/TextField';
-import { Toggle } from '@/ui/Toggle';
-import { useSchemaForm } from '@/ui/use-schema-form';
-import { type Draft, toItemInput } from './draft';
+import { ConditionFields, DetailFields, FormProblem, PieceCountField, StatusField } from './fields';
 import { PhotosField } from './PhotosField';
+import { ScanButton } from './ScanButton';
+import type { ItemFormState } from './use-item-form';
 
 interface ItemFormProps {
   title: string;
-  initial: Draft;
-  onChange?(draft: Draft): void;
-  onSave(item: ItemInput): Promise<unknown>;
+  form: ItemFormState;
+  /** Whether to ask before leaving. A new item needs no question, since its draft is kept. */
+  dirty?: boolean;
+  /** Offers "Save and add another". It is told which button was pressed, ahead of the save. */
+  onSaveChoice?(addsAnother: boolean): void;
   children?: ReactNode;
 }
 
-export function ItemForm({ title, initial, onChange, onSave, children }: ItemFormProps) {
+export function ItemForm({ title, form, dirty, onSaveChoice, children }: ItemFormProps) {
   const { t } = useTranslation();
   const contact = useContactWarning();
-  const form = useSchemaForm({
-    defaultValues: initial,
-    schema: itemInputSchema,
-    toInput: toItemInput,
-    onSubmit: onSave,
-  });
-  const { values } = form;
-  useEffect(() => onChange?.(values), [onChange, values]);
+
+  function save(addsAnother: boolean): void {
+    onSaveChoice?.(addsAnother);
+    contact.guard(form.values.description, form.submit);
+  }
 
   const footer = (
     <>
-      <ErrorText>{form.hasFieldErrors ? t('common.errors.invalid_input') : form.failure}</ErrorText>
-      <Button
-        label={t('common.save')}
-        busy={form.isSubmitting}
-        onPress={() => contact.guard(values.description, form.submit)}
-      />
+      <FormProblem form={form} />
+      <Row wrap>
+        {onSaveChoice && (
+          <Button
+            kind="soft"
+            label={t('editor.saveAndAdd')}
+            style={styles.button}
+            onPress={() => save(true)}
+          />
+        )}
+        <Button label={t('common.save')} style={styles.button} onPress={() => save(false)} />
+      </Row>
     </>
   );
   return (
-    <Screen title={title} footer={footer}>
-      <PhotosField
-        photos={values.photos}
-        invalid={Boolean(form.errorOf('photos'))}
-        onChange={(update) => form.set('photos', update)}
-      />
+    <Screen title={title} actions={<ScanButton form={form} />} footer={footer} dirty={dirty}>
+      <PhotosField form={form} />
       <TextField {...form.text('title')} label={t('editor.title')} />
       <SingleChoice
         {...form.control('category')}
         label={t('items.category')}
         options={categoryOptions(t)}
       />
-      <TextField
-        {...form.text('pieceCount')}
-        label={t('editor.pieceCount')}
-        hint={values.category === 'board_game' ? t('editor.optional') : undefined}
-        inputMode="numeric"
-      />
-      <SingleChoice
-        {...form.control('condition')}
-        label={t('items.condition')}
-        options={conditionOptions(t)}
-      />
-      {values.condition === 'missing_pieces' && (
-        <TextField {...form.text('missingNote')} label={t('editor.missingNote')} />
-      )}
+      <PieceCountField form={form} />
+      <ConditionFields form={form} />
       <TextField
         {...form.text('description')}
         label={t('editor.description')}
         hint={t('editor.optional')}
         multiline
       />
-      <Toggle
-        label={t('editor.swappable')}
-        hint={t('editor.swappableHint')}
-        value={values.status === 'swappable'}
-        onChange={(on) => form.set('status', on ? 'swappable' : 'kept')}
-      />
+      <StatusField form={form} />
+      <DetailFields form={form} />
       {children}
       {contact.dialog}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, maxWidth: '100%' } });

@@ -1,26 +1,61 @@
-import { type ItemInput, itemsApi } from '@puzzle-swap/domain/items';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OWN_ITEM_VIEWS } from '@/features/items/views';
-import { useApiMutation } from '@/platform/queries';
-import { useRemembered } from '@/platform/use-remembered';
+import { type ItemContent, saveItem } from '@/features/items/save-item';
+import { useOutbox } from '@/platform/outbox';
+import { DRAFT, useRemembered } from '@/platform/use-remembered';
 import { goBack } from '@/ui/Screen';
-import { BLANK } from './draft';
+import { showToast } from '@/ui/Toast';
+import { BLANK, type Draft, draftOf, habitsOf, holdsOnlyHabits } from './draft';
 import { ItemForm } from './ItemForm';
+import { useItemForm } from './use-item-form';
+
+interface NewItemFormProps {
+  initial: Draft;
+  onChange(draft: Draft): void;
+  onSaved(item: ItemContent, addsAnother: boolean): void;
+}
+
+function NewItemForm({ initial, onChange, onSaved }: NewItemFormProps) {
+  const { t } = useTranslation();
+  const outbox = useOutbox();
+  const addsAnother = useRef(false);
+  const form = useItemForm(initial, async (item) => {
+    await outbox.add(saveItem, { item });
+    onSaved(item, addsAnother.current);
+  });
+
+  const { values, isSaved } = form;
+  useEffect(() => {
+    if (!isSaved) onChange(holdsOnlyHabits(values) ? BLANK : values);
+  }, [onChange, values, isSaved]);
+
+  return (
+    <ItemForm
+      title={t('editor.newTitle')}
+      form={form}
+      onSaveChoice={(choice) => {
+        addsAnother.current = choice;
+      }}
+    />
+  );
+}
 
 export function NewItemScreen() {
   const { t } = useTranslation();
-  const [draft, setDraft] = useRemembered('draft', BLANK);
-  const create = useApiMutation(itemsApi.create, { invalidates: OWN_ITEM_VIEWS });
+  const [draft, setDraft] = useRemembered(DRAFT, BLANK);
+  const [next, setNext] = useState<{ number: number; initial: Draft }>();
+  // A draft stored by an earlier version lacks the newer fields.
+  if (draft && !next) setNext({ number: 1, initial: { ...BLANK, ...draft } });
+  if (!next) return null;
 
-  async function save(body: ItemInput): Promise<void> {
-    await create.mutateAsync({ body });
+  function onSaved(item: ItemContent, addsAnother: boolean): void {
     setDraft(BLANK);
-    goBack();
+    if (!addsAnother) return void goBack();
+    showToast(t('editor.added', { title: item.title }));
+    setNext({ number: (next?.number ?? 0) + 1, initial: habitsOf(draftOf(item)) });
   }
 
   return (
-    draft && (
-      <ItemForm title={t('editor.newTitle')} initial={draft} onChange={setDraft} onSave={save} />
-    )
+    <NewItemForm key={next.number} initial={next.initial} onChange={setDraft} onSaved={onSaved} />
   );
 }

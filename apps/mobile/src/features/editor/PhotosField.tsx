@@ -1,114 +1,111 @@
 import { ITEM_LIMITS } from '@puzzle-swap/domain/items';
-import type { Photo } from '@puzzle-swap/domain/photos';
-import { useMutation } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { type PhotoSource, pickPhotos, uploadPhoto } from '@/features/photos/pick';
+import { type AnyPhoto, isUnusable, keyOfPhoto, uploadOf } from '@/features/photos/uploads';
 import { useErrorText } from '@/i18n/errors';
+import type { PhotoCopy } from '@/platform/photo-copies';
+import { useIsOnline } from '@/platform/queries';
+import { isUnreachable } from '@/platform/reachability';
 import { Button, IconButton } from '@/ui/Button';
 import { ErrorText, Field } from '@/ui/Field';
 import { Column, Row } from '@/ui/Layout';
 import { Picture } from '@/ui/Picture';
+import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
-import type { DraftPhoto } from './draft';
+import type { ItemFormState } from './use-item-form';
 
 const SIDE = 104;
 
-function UploadState({ uri, onUploaded }: { uri: string; onUploaded(photo: Photo): void }) {
+function Note({ children }: { children: string }) {
+  return (
+    <Text variant="small" tone="muted">
+      {children}
+    </Text>
+  );
+}
+
+function UploadState({ copy }: { copy: PhotoCopy }) {
   const { t } = useTranslation();
-  const errorText = useErrorText();
-  const { mutate, error } = useMutation({
-    networkMode: 'always',
-    mutationFn: uploadPhoto,
-    onSuccess: onUploaded,
-  });
-  useEffect(() => mutate(uri), [mutate, uri]);
-  if (!error)
-    return (
-      <Text variant="small" tone="muted">
-        {t('photos.uploading')}
-      </Text>
-    );
+  const [errorText, isOnline] = [useErrorText(), useIsOnline()];
+  const { data, error, isFetching, refetch } = useQuery({ ...uploadOf(copy), enabled: isOnline });
+  if (data) return null;
+  if (isUnusable(error)) return <ErrorText>{errorText(error)}</ErrorText>;
+  if (!isOnline) return <Note>{t('photos.waiting')}</Note>;
+  if (isFetching || !error) return <Note>{t('photos.uploading')}</Note>;
   return (
     <>
-      <ErrorText>{errorText(error)}</ErrorText>
-      <Button pill kind="soft" label={t('common.retry')} onPress={() => mutate(uri)} />
+      <ErrorText>{isUnreachable(error) ? t('photos.notUploaded') : errorText(error)}</ErrorText>
+      <Button pill kind="soft" label={t('common.retry')} onPress={() => refetch()} />
     </>
   );
 }
 
-interface PhotosFieldProps {
-  photos: DraftPhoto[];
-  invalid: boolean;
-  /** Takes a function, because several uploads can finish between two renders. */
-  onChange(update: (photos: DraftPhoto[]) => DraftPhoto[]): void;
-}
-
-export function PhotosField({ photos, invalid, onChange }: PhotosFieldProps) {
+export function PhotosField({ form }: { form: ItemFormState }) {
   const { t } = useTranslation();
-  const room = ITEM_LIMITS.photos.max - photos.length;
-  const problem = t(photos.length === 0 ? 'editor.photoNeeded' : 'editor.photosNotUp');
-
-  async function add(source: PhotoSource): Promise<void> {
-    const picked = await pickPhotos(source, room);
-    onChange((current) => [...current, ...picked].slice(0, ITEM_LIMITS.photos.max));
-  }
+  const { photos } = form.values;
+  const problem = t(photos.length === 0 ? 'editor.photoNeeded' : 'editor.photosUnusable');
+  const without = (photo: AnyPhoto) => photos.filter((other) => other !== photo);
+  const count = photos.length + form.preparingCount;
 
   return (
     <Field
       label={t('editor.photos')}
-      hint={t('editor.photosHint', ITEM_LIMITS.photos)}
-      error={invalid ? problem : undefined}
+      hint={t(photos.length > 1 ? 'editor.coverHint' : 'editor.photosHint', ITEM_LIMITS.photos)}
+      error={form.errorOf('photos') && problem}
     >
-      <Row wrap align="flex-start">
-        {photos.map((photo) => (
-          <Column
-            key={typeof photo === 'string' ? photo : photo.publicId}
-            gap="xs"
-            style={styles.slot}
-          >
-            <View>
-              <Picture photo={photo} side={SIDE} />
-              <IconButton
-                icon={X}
-                ground="card"
-                label={t('photos.remove')}
-                style={styles.remove}
-                onPress={() => onChange((current) => current.filter((other) => other !== photo))}
-              />
-            </View>
-            {typeof photo === 'string' && (
-              <UploadState
-                uri={photo}
-                onUploaded={(uploaded) =>
-                  onChange((current) =>
-                    current.map((other) => (other === photo ? uploaded : other)),
-                  )
-                }
-              />
-            )}
-          </Column>
-        ))}
-      </Row>
-      {room > 0 && (
+      {count > 0 && (
+        <Row wrap align="flex-start" style={styles.photos}>
+          {photos.map((photo, position) => (
+            <Column key={keyOfPhoto(photo)} gap="xs" style={styles.slot}>
+              <View>
+                {position === 0 ? (
+                  <Picture photo={photo} side={SIDE} label={t('editor.cover')} />
+                ) : (
+                  <Tappable
+                    aria-label={t('editor.makeCover', { number: position + 1 })}
+                    onPress={() => form.set('photos', [photo, ...without(photo)])}
+                  >
+                    <Picture photo={photo} side={SIDE} />
+                  </Tappable>
+                )}
+                <IconButton
+                  icon={X}
+                  ground="card"
+                  label={t('photos.remove')}
+                  style={styles.remove}
+                  onPress={() => form.set('photos', without(photo))}
+                />
+              </View>
+              {typeof photo === 'string' && <UploadState copy={photo} />}
+            </Column>
+          ))}
+          {form.preparingCount > 0 && (
+            <Column gap="xs" style={styles.slot}>
+              <Picture photo={null} side={SIDE} />
+              <Note>{t('photos.preparing')}</Note>
+            </Column>
+          )}
+        </Row>
+      )}
+      {count < ITEM_LIMITS.photos.max && (
         <Row wrap>
           <Button
             kind="soft"
             icon={Camera}
             label={t('photos.camera')}
             style={styles.source}
-            onPress={() => add('camera')}
+            onPress={() => form.addPhotos('camera')}
           />
           <Button
             kind="soft"
             icon={Images}
             label={t('photos.library')}
             style={styles.source}
-            onPress={() => add('library')}
+            onPress={() => form.addPhotos('library')}
           />
         </Row>
       )}
@@ -117,6 +114,7 @@ export function PhotosField({ photos, invalid, onChange }: PhotosFieldProps) {
 }
 
 const styles = StyleSheet.create({
+  photos: { marginBottom: 4 },
   slot: { width: SIDE },
   remove: { position: 'absolute', top: 2, right: 2 },
   source: { flexGrow: 1 },

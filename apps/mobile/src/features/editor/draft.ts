@@ -1,12 +1,11 @@
-import type { Category, Condition, Item } from '@puzzle-swap/domain/items';
-import type { Photo } from '@puzzle-swap/domain/photos';
+import type { Category, Condition, Delivery, GameLanguage } from '@puzzle-swap/domain/items';
+import type { ItemContent, ItemField } from '@/features/items/save-item';
+import type { AnyPhoto } from '@/features/photos/uploads';
 import { readWholeNumber } from '@/ui/number-input';
 
-/** A string is the address of a local copy that has not been uploaded yet. */
-export type DraftPhoto = Photo | string;
-
+/** An item as the editor's controls hold it. */
 export interface Draft {
-  photos: DraftPhoto[];
+  photos: AnyPhoto[];
   title: string;
   category: Category;
   pieceCount: string;
@@ -14,6 +13,13 @@ export interface Draft {
   missingNote: string;
   description: string;
   status: 'swappable' | 'kept';
+  brand: string;
+  setNumber: string;
+  barcode: string;
+  gameLanguage: GameLanguage | null;
+  smokeFree: boolean;
+  petFree: boolean;
+  delivery: Delivery | null;
 }
 
 export const BLANK: Draft = {
@@ -25,23 +31,50 @@ export const BLANK: Draft = {
   missingNote: '',
   description: '',
   status: 'swappable',
+  brand: '',
+  setNumber: '',
+  barcode: '',
+  gameLanguage: null,
+  smokeFree: false,
+  petFree: false,
+  delivery: null,
 };
 
-export function draftOf({ photos, title, category, condition, description, ...item }: Item): Draft {
-  const status = item.status === 'swappable' ? 'swappable' : 'kept';
+const FIELDS = Object.keys(BLANK) as ItemField[];
+
+/** The controls' values for whichever fields are given. */
+export function valuesOf(content: Partial<ItemContent>): Partial<Draft> {
+  const { pieceCount, status } = content;
+  const given = FIELDS.filter((field) => content[field] != null);
   return {
-    photos,
-    title,
-    category,
-    condition,
-    description,
-    status,
-    pieceCount: String(item.pieceCount ?? ''),
-    missingNote: item.missingNote ?? '',
+    ...Object.fromEntries(given.map((field) => [field, content[field]])),
+    ...(pieceCount && { pieceCount: String(pieceCount) }),
+    ...(status && { status: status === 'swappable' ? status : 'kept' }),
   };
 }
 
+export function draftOf(content: ItemContent): Draft {
+  return { ...BLANK, ...valuesOf(content) };
+}
+
 export function toItemInput(draft: Draft) {
-  const missingNote = draft.condition === 'missing_pieces' ? draft.missingNote : null;
-  return { ...draft, missingNote, pieceCount: readWholeNumber(draft.pieceCount) };
+  return {
+    ...draft,
+    pieceCount: readWholeNumber(draft.pieceCount),
+    missingNote: draft.condition === 'missing_pieces' ? draft.missingNote : null,
+    gameLanguage: draft.category === 'board_game' ? draft.gameLanguage : null,
+  };
+}
+
+export function changedFields<T extends Draft | ItemContent>(before: T, after: T): ItemField[] {
+  return FIELDS.filter((field) => JSON.stringify(before[field]) !== JSON.stringify(after[field]));
+}
+
+/** What tends to hold for a whole shelf, and so starts off the next item. */
+export function habitsOf({ category, status, smokeFree, petFree, delivery }: Draft): Draft {
+  return { ...BLANK, category, status, smokeFree, petFree, delivery };
+}
+
+export function holdsOnlyHabits(draft: Draft): boolean {
+  return changedFields(draft, habitsOf(draft)).length === 0;
 }

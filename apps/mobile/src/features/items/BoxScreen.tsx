@@ -1,100 +1,128 @@
-import { type ItemCard, isEditable, itemsApi } from '@puzzle-swap/domain/items';
-import { type ItemInSwap, swapsApi } from '@puzzle-swap/domain/swaps';
+import { swapsApi } from '@puzzle-swap/domain/swaps';
 import { router } from 'expo-router';
 import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import X from 'lucide-react-native/icons/x';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useErrorText } from '@/i18n/errors';
-import { useApiMutation, useApiPages, useApiQuery } from '@/platform/queries';
-import { IconButton } from '@/ui/Button';
-import { Column } from '@/ui/Layout';
+import { StyleSheet, View } from 'react-native';
+import { useQueued } from '@/platform/outbox';
+import { useApiQuery } from '@/platform/queries';
+import { Button, IconButton } from '@/ui/Button';
 import { PagedList } from '@/ui/PagedList';
 import { Screen } from '@/ui/Screen';
 import { Empty } from '@/ui/States';
-import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
-import { showToast } from '@/ui/Toast';
-import { Toggle } from '@/ui/Toggle';
 import { radius, space } from '@/ui/theme';
-import { ItemRow } from './ItemRow';
-import { OWN_ITEM_VIEWS } from './views';
-
-function BoxRow({ item, swaps }: { item: ItemCard; swaps: ItemInSwap[] }) {
-  const { t } = useTranslation();
-  const errorText = useErrorText();
-  const update = useApiMutation(itemsApi.update, { invalidates: OWN_ITEM_VIEWS });
-  const [swap] = swaps;
-
-  function setSwappable(swappable: boolean): void {
-    const body = { status: swappable ? 'swappable' : 'kept' } as const;
-    update.mutate(
-      { params: { id: item.id }, body },
-      { onError: (error) => showToast(errorText(error)) },
-    );
-  }
-
-  if (item.status === 'in_swap' && swap) {
-    return (
-      <ItemRow item={item} detail={t('items.with', { name: swap.partnerName })}>
-        {swap.yourTurn && <Tag kind="brand" label={t('swaps.yourTurn')} />}
-      </ItemRow>
-    );
-  }
-  // No switch while requests wait: one stray tap would close them all.
-  const control = swap ? (
-    <Tag kind="attention" label={t('items.requests', { count: swaps.length })} />
-  ) : (
-    <Toggle
-      bare
-      label={t('items.offerItem', { title: item.title })}
-      value={item.status === 'swappable'}
-      onChange={setSwappable}
-    />
-  );
-  return <ItemRow item={item}>{isEditable(item.status) && control}</ItemRow>;
-}
+import { BoxActions, DraftsNotice } from './BoxActions';
+import { BoxRow, SelectableRow, UnsavedRow } from './BoxRow';
+import { type BoxLine, boxLines } from './box-lines';
+import { SearchField } from './SearchField';
+import { SelectionBar } from './SelectionBar';
+import { saveItem, withPendingEdits } from './save-item';
+import { useBox } from './use-box';
+import { useSelection } from './use-selection';
 
 export function BoxScreen() {
   const { t } = useTranslation();
-  const box = useApiPages(itemsApi.box, { query: {} });
-  const counts = useApiQuery(itemsApi.boxCounts, {}).data;
+  const [q, setSearch] = useState('');
+  const { query, items, counts, total } = useBox(q);
+  const writes = useQueued(saveItem);
   const inSwaps = useApiQuery(swapsApi.openItems, {}).data?.items ?? [];
+  const selection = useSelection(query, items);
+  const { selected } = selection;
+  const lines = useMemo(() => boxLines(items, counts, writes), [items, counts, writes]);
+
+  function renderLine(line: BoxLine) {
+    if (line.type === 'unsaved') return <UnsavedRow write={line.write} />;
+    if (line.type === 'heading') {
+      const parts = [t(`items.groups.${line.id}`), line.count && t('items.count', line)];
+      return (
+        <Text variant="heading" style={styles.line}>
+          {parts.filter(Boolean).join(' · ')}
+        </Text>
+      );
+    }
+    const item = withPendingEdits(line.item, writes);
+    const toggle = () => selection.toggle(item.id);
+    if (selected) {
+      return <SelectableRow item={item} checked={selected.has(item.id)} onPress={toggle} />;
+    }
+    const swaps = inSwaps.filter(({ itemId }) => itemId === item.id);
+    return <BoxRow item={item} swaps={swaps} onLongPress={toggle} />;
+  }
+
+  const actions = selected ? (
+    <>
+      <Button
+        pill
+        kind="soft"
+        label={t('items.selectAll')}
+        busy={selection.isSelectingAll}
+        onPress={selection.selectAll}
+      />
+      <IconButton icon={X} label={t('common.cancel')} onPress={selection.stop} />
+    </>
+  ) : (
+    <BoxActions isEmpty={!total} onSelect={selection.start} />
+  );
+  const footer = selected && (
+    <SelectionBar
+      ids={[...selected]}
+      areRequested={inSwaps.some(({ itemId }) => selected.has(itemId))}
+      onDone={selection.stop}
+    />
+  );
+  const title = selected ? (
+    <Text variant="heading" aria-live="polite">
+      {t('items.selected', { count: selected.size })}
+    </Text>
+  ) : (
+    t('items.boxTitle')
+  );
   return (
-    <Screen root scroll={false} title={t('items.boxTitle')}>
+    <Screen root scroll={false} title={title} actions={actions} footer={footer}>
+      {(Boolean(total) || q !== '') && (
+        <View style={styles.search}>
+          <SearchField placeholder={t('items.searchBox', { count: total })} onSearch={setSearch} />
+        </View>
+      )}
       <PagedList
-        query={box}
-        data={box.data}
-        keyExtractor={(item) => item.id}
+        query={query}
+        topic={q}
+        data={lines}
+        keyExtractor={(line) => line.id}
+        getItemType={(line) => line.type}
         contentContainerStyle={styles.list}
-        empty={<Empty icon={Package} message={t('items.boxEmpty')} />}
-        renderItem={({ item, index }) => (
-          <Column gap="sm" style={styles.row}>
-            {box.data?.[index - 1]?.status !== item.status && (
-              <Text
-                variant="heading"
-                style={styles.row}
-              >{`${t(`items.groups.${item.status}`)} · ${counts?.[item.status] ?? ''}`}</Text>
-            )}
-            <BoxRow item={item} swaps={inSwaps.filter(({ itemId }) => itemId === item.id)} />
-          </Column>
-        )}
+        ListHeaderComponent={q || selected ? null : DraftsNotice}
+        empty={
+          q ? (
+            <Empty icon={SearchX} message={t('items.noMatch', { q })} />
+          ) : (
+            <Empty icon={Package} message={t('items.boxEmpty')} />
+          )
+        }
+        renderItem={({ item }) => <View style={styles.line}>{renderLine(item)}</View>}
       />
-      <IconButton
-        icon={Plus}
-        label={t('editor.newTitle')}
-        tone="onBrand"
-        ground="brand"
-        style={styles.add}
-        onPress={() => router.push('/items/new')}
-      />
+      {!selected && (
+        <IconButton
+          icon={Plus}
+          label={t('editor.newTitle')}
+          tone="onBrand"
+          ground="brand"
+          style={styles.add}
+          onPress={() => router.push('/items/new')}
+        />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.lg, paddingBottom: space.xs },
   list: { paddingHorizontal: space.lg, paddingBottom: 88 },
-  row: { paddingTop: space.sm },
+  line: { paddingTop: space.sm },
   add: {
     position: 'absolute',
     right: space.lg,

@@ -1,4 +1,4 @@
-import { CATEGORIES, CONDITIONS, type ItemCard } from '@puzzle-swap/domain/items';
+import { CATEGORIES, CONDITIONS, GAME_LANGUAGES, type ItemCard } from '@puzzle-swap/domain/items';
 import type { TFunction } from 'i18next';
 
 export const categoryOptions = (t: TFunction) =>
@@ -16,6 +16,12 @@ export function kindOf(
   return pieceCount === null ? [name] : [name, t('items.pieces', { count: pieceCount })];
 }
 
-export function whereIs(t: TFunction, { city, distanceBand }: ItemCard): string {
+export function whereIs(
+  t: TFunction,
+  { city, distanceBand }: Pick<ItemCard, 'city' | 'distanceBand'>,
+): string {
   return `${city} · ${distanceBand === 'far' ? t('items.far') : t('items.within', { band: distanceBand })}`;
 }
+
+export const gameLanguageOptions = (t: TFunction) =>
+  GAME_LANGUAGES.map((value) => ({ value, label: t(`imports.details.languages.${value}`) }));

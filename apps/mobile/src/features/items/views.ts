@@ -5,6 +5,7 @@ import { swapsApi } from '@puzzle-swap/domain/swaps';
 export const OWN_ITEM_VIEWS = [
   itemsApi.box,
   itemsApi.boxCounts,
+  itemsApi.drafts,
   itemsApi.get,
   itemsApi.ofMember,
   swapsApi.openItems,

@@ -1,8 +1,8 @@
 import { PHOTO_LIMITS } from '@puzzle-swap/domain/photos';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import type { ImagePickerAsset } from 'expo-image-picker';
+import type { Picked } from './launch';
 
-export async function shrink({ uri, width, height }: ImagePickerAsset): Promise<string> {
+export async function shrink({ uri, width, height }: Picked): Promise<string> {
   const side = Math.min(PHOTO_LIMITS.fullSide, Math.max(width, height));
   const resized = ImageManipulator.manipulate(uri).resize(
     width > height ? { width: side } : { height: side },

@@ -1,15 +1,12 @@
-import { chatApi } from '@puzzle-swap/domain/chat';
 import { type Swap, swapsApi } from '@puzzle-swap/domain/swaps';
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
-import { useEffect, useMemo } from 'react';
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { FlatList, ScrollView, StyleSheet } from 'react-native';
-import { BlockButton } from '@/features/blocks/BlockButton';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Composer } from '@/features/chat/Composer';
-import { MessageBubble } from '@/features/chat/MessageBubble';
-import { useMessages } from '@/features/chat/use-messages';
+import { MessageList } from '@/features/chat/MessageList';
 import { MemberRow } from '@/features/members/MemberRow';
-import { useApiMutation, useApiQuery } from '@/platform/queries';
+import { SafetyMenu } from '@/features/moderation/SafetyMenu';
+import { useApiQuery } from '@/platform/queries';
 import { Screen } from '@/ui/Screen';
 import { Unloaded } from '@/ui/States';
 import { Text } from '@/ui/Text';
@@ -20,17 +17,6 @@ import { messageText } from './sentences';
 function Thread({ swap }: { swap: Swap }) {
   const { t } = useTranslation();
   const { id } = swap;
-  const { query, loadOlder } = useMessages(id);
-  const newestFirst = useMemo(() => query.data && [...query.data].reverse(), [query.data]);
-  const { mutate: markRead } = useApiMutation(chatApi.markRead, {
-    invalidates: [swapsApi.badges, swapsApi.list, swapsApi.get],
-  });
-  const [seq, isFocused] = [newestFirst?.[0]?.seq, useIsFocused()];
-
-  useEffect(() => {
-    if (seq && isFocused) markRead({ params: { id }, body: { seq } });
-  }, [id, seq, isFocused, markRead]);
-
   const footer = swap.canMessage ? (
     <Composer swapId={id} />
   ) : (
@@ -42,31 +28,13 @@ function Thread({ swap }: { swap: Swap }) {
     <Screen
       scroll={false}
       title={<MemberRow compact member={swap.partner} />}
-      actions={<BlockButton member={swap.partner} />}
+      actions={<SafetyMenu member={swap.partner} about={{ type: 'swap', id }} />}
       footer={footer}
     >
       <ScrollView style={styles.summary} contentContainerStyle={styles.padded}>
         <SwapSummary swap={swap} />
       </ScrollView>
-      {newestFirst ? (
-        <FlatList
-          inverted
-          data={newestFirst}
-          keyExtractor={(message) => message.id}
-          onEndReached={loadOlder}
-          style={styles.messages}
-          contentContainerStyle={[styles.padded, styles.fromTop]}
-          renderItem={({ item }) => (
-            <MessageBubble
-              message={item}
-              text={messageText(t, item, swap)}
-              isOwn={item.senderId !== swap.partner.id}
-            />
-          )}
-        />
-      ) : (
-        <Unloaded query={query} />
-      )}
+      <MessageList swapId={id} textOf={(message) => messageText(t, message, swap)} />
     </Screen>
   );
 }
@@ -85,7 +53,5 @@ export function ThreadScreen() {
 const styles = StyleSheet.create({
   // It gives way to the chat on a small screen, or when the keyboard is up.
   summary: { flexGrow: 0, flexShrink: 0, maxHeight: '60%' },
-  messages: { flex: 1 },
   padded: { paddingHorizontal: space.lg, paddingVertical: space.xs },
-  fromTop: { flexGrow: 1, justifyContent: 'flex-end' },
 });

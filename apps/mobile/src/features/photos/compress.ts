@@ -1,10 +1,9 @@
 import { PHOTO_LIMITS } from '@puzzle-swap/domain/photos';
 import { isRunningInExpoGo } from 'expo';
-import { File } from 'expo-file-system';
-import type { ImagePickerAsset } from 'expo-image-picker';
+import type { Picked } from './launch';
 import { shrink } from './shrink';
 
-export async function compress(asset: ImagePickerAsset): Promise<string> {
+export async function compress(asset: Picked): Promise<string> {
   // Expo Go lacks the compressor's native code, and importing it there throws.
   if (isRunningInExpoGo()) return shrink(asset);
   const { Image } = await import('react-native-compressor');
@@ -15,8 +14,4 @@ export async function compress(asset: ImagePickerAsset): Promise<string> {
     maxHeight: side,
     quality: 0.85,
   });
-}
-
-export async function readLocalPhoto(uri: string): Promise<Blob> {
-  return new File(uri);
 }

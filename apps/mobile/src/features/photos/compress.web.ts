@@ -1,13 +1,9 @@
 import { PHOTO_LIMITS } from '@puzzle-swap/domain/photos';
-import type { ImagePickerAsset } from 'expo-image-picker';
-
-export async function readLocalPhoto(uri: string): Promise<Blob> {
-  return (await fetch(uri)).blob();
-}
+import type { Picked } from './launch';
 
 /** Uses the browser's own scaler: expo-image-manipulator takes seconds over a phone's photo. */
-export async function compress({ uri }: ImagePickerAsset): Promise<string> {
-  const image = await createImageBitmap(await readLocalPhoto(uri));
+export async function compress({ uri }: Picked): Promise<string> {
+  const image = await createImageBitmap(await (await fetch(uri)).blob());
   const scale = Math.min(1, PHOTO_LIMITS.fullSide / Math.max(image.width, image.height));
   const canvas = new OffscreenCanvas(image.width * scale, image.height * scale);
   const pen = canvas.getContext('2d');
@@ -18,5 +14,7 @@ export async function compress({ uri }: ImagePickerAsset): Promise<string> {
   pen.imageSmoothingQuality = 'high';
   pen.drawImage(image, 0, 0, canvas.width, canvas.height);
   image.close();
-  return URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.85 }));
+  const shrunk = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.85 });
+  URL.revokeObjectURL(uri);
+  return URL.createObjectURL(shrunk);
 }

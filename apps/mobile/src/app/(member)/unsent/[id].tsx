@@ -1,0 +1,1 @@
+export { RefusedItemScreen as default } from '@/features/editor/RefusedItemScreen';

@@ -1,0 +1,77 @@
+import { chatApi, type Message } from '@puzzle-swap/domain/chat';
+import { swapsApi } from '@puzzle-swap/domain/swaps';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useMemo, useRef } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import type { Queued } from '@/platform/outbox';
+import { useApiMutation, useIsOnline } from '@/platform/queries';
+import { Unloaded } from '@/ui/States';
+import { space } from '@/ui/theme';
+import { MessageBubble } from './MessageBubble';
+import { type MessageWrite, useUnsentMessages } from './send-message';
+import { UnsentMessage } from './UnsentMessage';
+import { useMessages } from './use-messages';
+
+type Line = Message | Queued<MessageWrite>;
+
+function useMarkRead(swapId: string, seq: number | undefined): void {
+  const { mutate } = useApiMutation(chatApi.markRead, {
+    invalidates: [swapsApi.badges, swapsApi.list, swapsApi.get],
+  });
+  const [isFocused, isOnline] = [useIsFocused(), useIsOnline()];
+  useEffect(() => {
+    if (seq && isFocused && isOnline) mutate({ params: { id: swapId }, body: { seq } });
+  }, [swapId, seq, isFocused, isOnline, mutate]);
+}
+
+interface MessageListProps {
+  swapId: string;
+  textOf(message: Message): string;
+}
+
+export function MessageList({ swapId, textOf }: MessageListProps) {
+  const { query, loadOlder } = useMessages(swapId);
+  const messages = query.data;
+  const unsent = useUnsentMessages(swapId, messages);
+  const lines = useMemo(() => [...(messages ?? []), ...unsent].reverse(), [messages, unsent]);
+  useMarkRead(swapId, messages?.at(-1)?.seq);
+
+  const list = useRef<FlatList<Line>>(null);
+  const lastWaiting = unsent.filter(({ refusal }) => !refusal).at(-1)?.id;
+  useEffect(() => {
+    if (lastWaiting) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [lastWaiting]);
+
+  if (!messages && unsent.length === 0) return <Unloaded query={query} />;
+  return (
+    <FlatList
+      inverted
+      ref={list}
+      data={lines}
+      keyExtractor={(line) => line.id}
+      keyboardShouldPersistTaps="handled"
+      windowSize={7}
+      onEndReached={loadOlder}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+      renderItem={({ item: line }) =>
+        'seq' in line ? (
+          <MessageBubble message={line} text={textOf(line)} />
+        ) : (
+          <UnsentMessage write={line} isLast={line.id === lastWaiting} />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  // The list is upside down, so this starts a short thread at the top.
+  content: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+});
