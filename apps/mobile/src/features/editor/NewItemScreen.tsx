@@ -1,9 +1,9 @@
+import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ItemContent, saveItem } from '@/features/items/save-item';
 import { useOutbox } from '@/platform/outbox';
 import { DRAFT, useRemembered } from '@/platform/use-remembered';
-import { goBack } from '@/ui/Screen';
 import { showToast } from '@/ui/Toast';
 import { BLANK, type Draft, draftOf, habitsOf, holdsOnlyHabits } from './draft';
 import { ItemForm } from './ItemForm';
@@ -50,7 +50,7 @@ export function NewItemScreen() {
 
   function onSaved(item: ItemContent, addsAnother: boolean): void {
     setDraft(BLANK);
-    if (!addsAnother) return void goBack();
+    if (!addsAnother) return void router.dismissTo('/box');
     showToast(t('editor.added', { title: item.title }));
     setNext({ number: (next?.number ?? 0) + 1, initial: habitsOf(draftOf(item)) });
   }
