@@ -3,6 +3,7 @@ import { readConfig } from '../apps/server/src/config.ts';
 import { CAST, PASSWORD, playStory } from './story.ts';
 
 const DATA_DIR = './data-demo';
+const MAIL_DIR = `${DATA_DIR}/mail`;
 
 // Imported late, after the story's pictures are drawn.
 const { startServer } = await import('../apps/server/src/app.ts');
@@ -10,10 +11,16 @@ const { startServer } = await import('../apps/server/src/app.ts');
 // Only the address comes from the environment, so the demo can never touch a real community.
 const { PORT, HOST } = process.env;
 rmSync(DATA_DIR, { recursive: true, force: true });
-const server = await startServer(readConfig({ PORT, HOST, DATA_DIR, LOG_LEVEL: 'warn' }));
-await playStory(server.url);
+const server = await startServer(readConfig({ PORT, HOST, DATA_DIR, MAIL_DIR, HOST_CONTACT: 'host@example.org', LOG_LEVEL: 'warn' }));
+await playStory(server.url, () =>
+  server.context.write(async ({ db }) => {
+    await db.updateTable('users').set({ emailState: 'confirmed' }).execute();
+    await db.updateTable('users').set({ isModerator: 1 }).where('email', '=', CAST.camille.email).execute();
+  }),
+);
 
 console.log(`\nThe demo is at ${server.url}/app/ and starts afresh each time.`);
 console.log(`Sign in with the password "${PASSWORD}" as:`);
 for (const { email, language } of Object.values(CAST)) console.log(`  ${email} (${language})`);
+console.log(`${CAST.camille.displayName} is the moderator. Mail is written to ${MAIL_DIR}.`);
 for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, server.close);

@@ -1,3 +1,6 @@
+import { moderationApi } from '@puzzle-swap/domain/moderation';
+import { wishesApi } from '@puzzle-swap/domain/wishes';
+import { circlesApi } from '@puzzle-swap/domain/circles';
 import { type Call, createCall, send, withToken } from '@puzzle-swap/client';
 import { authApi } from '@puzzle-swap/domain/auth';
 import { chatApi } from '@puzzle-swap/domain/chat';
@@ -95,12 +98,17 @@ async function act(member: Call, id: string, action: SwapAction): Promise<void> 
   await member(swapsApi.act, { params: { id }, body: { action, version } });
 }
 
+async function wish(member: Call, ...itemIds: string[]): Promise<void> {
+  for (const itemId of itemIds) await member(wishesApi.create, { body: { itemId } });
+}
+
 /** Plays out a small invented community through the API, as its members would have. */
-export async function playStory(url: string): Promise<void> {
+export async function playStory(url: string, afterJoining: () => Promise<unknown>): Promise<void> {
   const camille = await join(url, CAST.camille);
   const noe = await join(url, CAST.noe);
   const ines = await join(url, CAST.ines);
   const oliver = await join(url, CAST.oliver);
+  await afterJoining();
 
   const done = await request(
     ines,
@@ -131,17 +139,24 @@ export async function playStory(url: string): Promise<void> {
     body: { body: 'With pleasure. Saturday at the library, or a relay point?' },
   });
 
-  await add(camille, 'tower', 'kept');
+  await add(camille, 'lake', 'kept');
   await request(
     oliver,
     await add(camille, 'traders'),
     [await add(oliver, 'dice')],
     'Happy to post from London.',
   );
-  await add(oliver, 'lighthouse');
+  await noe(moderationApi.report, { body: { targetType: 'item', targetId: await add(oliver, 'lighthouse'), reason: 'other', note: 'C’est ma photo !' } });
   await add(noe, 'bouquet');
-  await add(ines, 'paris');
   await add(ines, 'traders');
-  await add(noe, 'bakery');
-  await add(ines, 'lake');
+
+  // Camille has a direct match with Noé and a circle to start. Another circle waits for her answer.
+  const [bakery, paris, lake] = [await add(noe, 'bakery'), await add(ines, 'paris'), await add(ines, 'lake')];
+  const [tower, bouquet] = [await add(camille, 'tower'), await add(camille, 'bouquet')];
+  const dice = await add(noe, 'dice');
+  await wish(camille, bakery, lake);
+  await wish(noe, bouquet, tower);
+  await wish(ines, dice);
+  await camille(wishesApi.create, { body: { words: 'night', category: ['puzzle'], scope: 'near' } });
+  await noe(circlesApi.start, { body: { itemIds: [dice, paris, tower] } });
 }

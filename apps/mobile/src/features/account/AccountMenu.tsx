@@ -6,11 +6,11 @@ import Download from 'lucide-react-native/icons/download';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
+import { useSignOut } from '@/features/outbox/use-sign-out';
 import { useErrorText } from '@/i18n/errors';
 import { useMe } from '@/platform/account';
 import { call } from '@/platform/api';
 import { serverUrl } from '@/platform/server-address';
-import { signOut } from '@/platform/session';
 import { Card } from '@/ui/Card';
 import { MenuRow } from '@/ui/MenuRow';
 import { showToast } from '@/ui/Toast';
@@ -24,6 +24,7 @@ export function AccountMenu() {
     mutationFn: async () => openURL(serverUrl() + (await call(accountApi.archiveLink)).url),
     onError: (error) => showToast(errorText(error)),
   });
+  const signOut = useSignOut();
   return (
     <Card flush>
       <MenuRow
@@ -33,7 +34,8 @@ export function AccountMenu() {
         disabled={download.isPending}
         onPress={() => download.mutate()}
       />
-      <MenuRow icon={LogOut} label={t('members.signOut')} detail={me.email} onPress={signOut} />
+      <MenuRow icon={LogOut} label={t('members.signOut')} detail={me.email} onPress={signOut.ask} />
+      {signOut.dialog}
       <MenuRow
         danger
         icon={Trash}

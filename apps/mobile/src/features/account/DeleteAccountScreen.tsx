@@ -1,5 +1,5 @@
 import { accountApi, DELETE_WORD } from '@puzzle-swap/domain/account';
-import { router } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { SignInForm } from '@/features/auth/CredentialsScreen';
 import { call } from '@/platform/api';
@@ -16,10 +16,12 @@ function DeleteAccountForm() {
   const form = useSchemaForm({
     defaultValues: { confirm: '' },
     schema: accountApi.remove.body,
-    onSubmit: (body) =>
-      call(accountApi.remove, { body })
-        .then(signOut)
-        .then(() => router.replace('/')),
+    async onSubmit(body) {
+      await call(accountApi.remove, { body });
+      // Signing out mounts every screen afresh, so only the address can remember this.
+      router.setParams({ done: 'yes' });
+      await signOut();
+    },
   });
   const footer = (
     <>
@@ -49,7 +51,9 @@ function DeleteAccountForm() {
 /** Also a plain web link, for someone who no longer has the app. */
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
+  const { done } = useLocalSearchParams();
   if (useSession((session) => session.me)) return <DeleteAccountForm />;
+  if (done) return <Redirect href="/welcome" />;
   return (
     <Screen title={t('account.title')}>
       <Text>{t('account.signInFirst')}</Text>

@@ -1,3 +1,5 @@
+import { ServerField } from '@/features/server/ServerField';
+import { LanguageButton } from '@/ui/LanguageButton';
 import { authApi } from '@puzzle-swap/domain/auth';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -30,6 +32,7 @@ function CredentialsForm({ action }: { action: Action }) {
   const { email } = form.values;
   return (
     <>
+      <ServerField />
       <EmailField {...form.text('email')} hint={isNew ? t('auth.emailHint') : undefined} />
       <PasswordField {...form.text('password')} isNew={isNew} onSubmitEditing={form.submit} />
       {isNew && (community?.invitationOnly || form.errorOf('invitation')) && (
@@ -72,7 +75,7 @@ function CredentialsForm({ action }: { action: Action }) {
 function CredentialsScreen({ action }: { action: Action }) {
   const { t } = useTranslation();
   return (
-    <Screen title="">
+    <Screen title="" actions={<LanguageButton />}>
       <Text variant="title">{t(`auth.${action}Title`)}</Text>
       <CredentialsForm action={action} />
     </Screen>

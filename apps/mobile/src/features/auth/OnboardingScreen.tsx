@@ -1,3 +1,4 @@
+import { LanguageButton } from '@/ui/LanguageButton';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,6 +29,7 @@ export function OnboardingScreen() {
   );
   return (
     <Screen footer={footer}>
+<Row justify="flex-end"><LanguageButton /></Row>
       <Column gap="lg" justify="center" style={styles.slide}>
         <Illustration step={step} />
         <Text variant="title" centered>

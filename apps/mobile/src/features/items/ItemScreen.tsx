@@ -1,5 +1,5 @@
-import { isApiError } from '@puzzle-swap/domain/core';
-import { type Item, isEditable, itemsApi } from '@puzzle-swap/domain/items';
+import { ShareButton } from '@/ui/ShareButton';
+import { isEditable } from '@puzzle-swap/domain/items';
 import { swapsApi } from '@puzzle-swap/domain/swaps';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -9,6 +9,7 @@ import { ItemFacts } from '@/features/imports/ItemFacts';
 import { MemberRow } from '@/features/members/MemberRow';
 import { SafetyMenu } from '@/features/moderation/SafetyMenu';
 import { PhotoViewer } from '@/features/photos/PhotoViewer';
+import { keyOfPhoto } from '@/features/photos/uploads';
 import { RequestSheet } from '@/features/swaps/RequestSheet';
 import { HeartButton } from '@/features/wishes/HeartButton';
 import { useMe } from '@/platform/account';
@@ -23,9 +24,12 @@ import { Tag } from '@/ui/Tag';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
+import { WaitingToSave } from './BoxRow';
 import { kindOf, whereIs } from './labels';
+import type { ShownItem } from './save-item';
+import { useItem } from './use-item';
 
-function Gallery({ item }: { item: Item }) {
+function Gallery({ item }: { item: ShownItem }) {
   const { t } = useTranslation();
   const [index, setIndex] = useState(0);
   const [enlarged, setEnlarged] = useState(false);
@@ -39,7 +43,7 @@ function Gallery({ item }: { item: Item }) {
         <Row wrap style={styles.thumbs}>
           {item.photos.map((thumb, position) => (
             <Tappable
-              key={thumb.publicId}
+              key={keyOfPhoto(thumb)}
               aria-label={t('photos.number', { number: position + 1 })}
               style={thumb !== photo && styles.dimmed}
               onPress={() => setIndex(position)}
@@ -49,12 +53,14 @@ function Gallery({ item }: { item: Item }) {
           ))}
         </Row>
       )}
-      {enlarged && photo && <PhotoViewer photo={photo} onClose={() => setEnlarged(false)} />}
+      {enlarged && photo && (
+        <PhotoViewer photo={photo} photos={item.photos} onClose={() => setEnlarged(false)} />
+      )}
     </View>
   );
 }
 
-function ItemDetail({ item }: { item: Item }) {
+function ItemDetail({ item }: { item: ShownItem }) {
   const { t } = useTranslation();
   const [isOwn, isOnline] = [item.ownerId === useMe().id, useIsOnline()];
   const [requesting, setRequesting] = useState(false);
@@ -91,6 +97,7 @@ function ItemDetail({ item }: { item: Item }) {
         <Gallery item={item} />
         <Column style={styles.text}>
           <Text variant="title">{item.title}</Text>
+          {item.isPending && <WaitingToSave />}
           <Row wrap>
             {kindOf(t, item).map((label) => (
               <Tag key={label} label={label} />
@@ -113,6 +120,7 @@ function ItemDetail({ item }: { item: Item }) {
       <View style={styles.back}>
         <BackButton ground="card" />
         <Row>
+{item.status === 'swappable' && <ShareButton title={item.title} path={`/items/${item.id}`} ground="card" />}
           {!isOwn && item.status === 'swappable' && <HeartButton itemId={item.id} />}
           <SafetyMenu leave member={item.owner} about={{ type: 'item', id: item.id }} />
         </Row>
@@ -124,11 +132,11 @@ function ItemDetail({ item }: { item: Item }) {
 
 export function ItemScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const item = useApiQuery(itemsApi.get, { params: { id } });
-  if (item.data && !isApiError(item.error, 'not_found')) return <ItemDetail item={item.data} />;
+  const { item, query } = useItem(id);
+  if (item) return <ItemDetail item={item} />;
   return (
     <Screen title="">
-      <Unloaded query={item} />
+      <Unloaded query={query} />
     </Screen>
   );
 }

@@ -52,6 +52,7 @@ function ProfileForm({ isSetup }: { isSetup: boolean }) {
   return (
     <Screen
       root={isSetup}
+      dirty={!isSetup && form.isDirty}
       title={t(isSetup ? 'members.setupTitle' : 'members.edit')}
       footer={footer}
     >

@@ -15,7 +15,7 @@ import { ItemPicker } from './ItemPicker';
 import { SWAP_VIEWS } from './views';
 
 interface RequestSheetProps {
-  item: ItemCard;
+  item: Pick<ItemCard, 'id' | 'title'>;
   /** The items to start with, from a match. */
   offering?: string[];
   onClose(): void;

@@ -8,7 +8,7 @@ import { AddToBox } from '@/features/imports/AddToBox';
 import { ReportSheet } from '@/features/moderation/ReportSheet';
 import { ReviewSheet } from '@/features/reviews/ReviewSheet';
 import { useErrorText } from '@/i18n/errors';
-import { keyOf, useApiMutation, useIsOnline } from '@/platform/queries';
+import { keyOf, useApiMutation, useApiQuery, useIsOnline } from '@/platform/queries';
 import { Button } from '@/ui/Button';
 import { ErrorText } from '@/ui/Field';
 import { Row } from '@/ui/Layout';
@@ -37,6 +37,8 @@ export function SwapActions({ swap }: { swap: Swap }) {
   const [errorText, isOnline] = [useErrorText(), useIsOnline()];
   const client = useQueryClient();
   const act = useApiMutation(swapsApi.act, { invalidates: SWAP_VIEWS });
+  // A swap painted from the cache may be a version behind.
+  const isCurrent = useApiQuery(swapsApi.get, { params: { id: swap.id } }).isFetchedAfterMount;
   const [sheet, setSheet] = useState<'propose' | 'review' | 'problem'>();
   const [asking, setAsking] = useState<{ action: Final; version: number }>();
 
@@ -66,7 +68,7 @@ export function SwapActions({ swap }: { swap: Swap }) {
               key={action}
               kind={KINDS[action]}
               label={t(`swaps.actions.${action}`)}
-              disabled={!isOnline || act.isPending}
+              disabled={!isOnline || !isCurrent || act.isPending}
               style={styles.action}
               onPress={() => press(action)}
             />

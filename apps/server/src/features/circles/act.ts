@@ -18,6 +18,17 @@ export async function callOff(write: Write, circleId: string, closing: Closing):
   await announceInEach(write, legs, closing.reason, { causedBy: closing.actorId });
 }
 
+/** For a change that is in no thread of theirs, but shows on the circle's screen. */
+export async function refreshScreens(write: Write, circleId: string): Promise<void> {
+  const legs = await write.db
+    .selectFrom('swaps')
+    .select(['id', 'requesterId'])
+    .where('circleId', '=', circleId)
+    .execute();
+  for (const leg of legs)
+    write.publish(memberChannel, leg.requesterId, { type: 'swap', swapId: leg.id });
+}
+
 async function agree(write: Write, member: User, circleId: string): Promise<void> {
   const { db } = write;
   if (member.away) throw swapErrors.you_are_away();
@@ -27,18 +38,15 @@ async function agree(write: Write, member: User, circleId: string): Promise<void
     .where('circleId', '=', circleId)
     .where('userId', '=', member.id)
     .execute();
-  const legs = await openLegs(write, circleId);
   const awaited = await db
     .selectFrom('circleMembers')
     .select('userId')
     .where('circleId', '=', circleId)
     .where('agreed', '=', 0)
     .executeTakeFirst();
-  if (awaited) {
-    for (const leg of legs)
-      write.publish(memberChannel, leg.requesterId, { type: 'swap', swapId: leg.id });
-    return;
-  }
+  if (awaited) return refreshScreens(write, circleId);
+
+  const legs = await openLegs(write, circleId);
   for (const leg of legs) await loadTerms(db, leg.requesterId, leg);
   await acceptSwaps(write, legs);
   await announceInEach(write, legs, 'circle_accepted', { causedBy: member.id });

@@ -5,7 +5,7 @@ import { memberBlocked } from '../members/events.ts';
 import { swapClosed } from '../swaps/events.ts';
 import { pendingSwapsWith } from '../swaps/queries.ts';
 import type { Closing } from '../swaps/transitions.ts';
-import { callOff } from './act.ts';
+import { callOff, refreshScreens } from './act.ts';
 import { circleView, openCircleIds } from './views.ts';
 
 const CALLED_OFF: Closing = { state: 'cancelled', reason: 'circle_cancelled' };
@@ -21,7 +21,9 @@ const KNOCK_ON: Partial<Record<SwapEvent, Closing>> = {
 
 export const circleListeners = [
   on(swapClosed, async (write, { swap, reason }) => {
-    if (!swap.circleId || swap.state === 'shipped_partial' || reason === 'completed') return;
+    if (!swap.circleId) return;
+    if (swap.state === 'shipped_partial' || reason === 'completed')
+      return refreshScreens(write, swap.circleId);
     await callOff(write, swap.circleId, {
       ...(KNOCK_ON[reason] ?? CALLED_OFF),
       actorId: swap.requesterId,
