@@ -11,11 +11,24 @@ const { startServer } = await import('../apps/server/src/app.ts');
 // Only the address comes from the environment, so the demo can never touch a real community.
 const { PORT, HOST } = process.env;
 rmSync(DATA_DIR, { recursive: true, force: true });
-const server = await startServer(readConfig({ PORT, HOST, DATA_DIR, MAIL_DIR, HOST_CONTACT: 'host@example.org', LOG_LEVEL: 'warn' }));
+const server = await startServer(
+  readConfig({
+    PORT,
+    HOST,
+    DATA_DIR,
+    MAIL_DIR,
+    HOST_CONTACT: 'host@example.org',
+    LOG_LEVEL: 'warn',
+  }),
+);
 await playStory(server.url, () =>
   server.context.write(async ({ db }) => {
     await db.updateTable('users').set({ emailState: 'confirmed' }).execute();
-    await db.updateTable('users').set({ isModerator: 1 }).where('email', '=', CAST.camille.email).execute();
+    await db
+      .updateTable('users')
+      .set({ isModerator: 1 })
+      .where('email', '=', CAST.camille.email)
+      .execute();
   }),
 );
 

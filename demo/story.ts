@@ -1,14 +1,14 @@
-import { moderationApi } from '@puzzle-swap/domain/moderation';
-import { wishesApi } from '@puzzle-swap/domain/wishes';
-import { circlesApi } from '@puzzle-swap/domain/circles';
 import { type Call, createCall, send, withToken } from '@puzzle-swap/client';
 import { authApi } from '@puzzle-swap/domain/auth';
 import { chatApi } from '@puzzle-swap/domain/chat';
+import { circlesApi } from '@puzzle-swap/domain/circles';
 import { type Category, type Condition, itemsApi } from '@puzzle-swap/domain/items';
 import { type Language, membersApi } from '@puzzle-swap/domain/members';
+import { moderationApi } from '@puzzle-swap/domain/moderation';
 import { photosApi } from '@puzzle-swap/domain/photos';
 import { reviewsApi } from '@puzzle-swap/domain/reviews';
 import { type SwapAction, swapsApi } from '@puzzle-swap/domain/swaps';
+import { wishesApi } from '@puzzle-swap/domain/wishes';
 import { PICTURES, type Scene } from './pictures.ts';
 
 export const PASSWORD = 'corner pieces first';
@@ -146,17 +146,30 @@ export async function playStory(url: string, afterJoining: () => Promise<unknown
     [await add(oliver, 'dice')],
     'Happy to post from London.',
   );
-  await noe(moderationApi.report, { body: { targetType: 'item', targetId: await add(oliver, 'lighthouse'), reason: 'other', note: 'C’est ma photo !' } });
+  await noe(moderationApi.report, {
+    body: {
+      targetType: 'item',
+      targetId: await add(oliver, 'lighthouse'),
+      reason: 'other',
+      note: 'C’est ma photo !',
+    },
+  });
   await add(noe, 'bouquet');
   await add(ines, 'traders');
 
   // Camille has a direct match with Noé and a circle to start. Another circle waits for her answer.
-  const [bakery, paris, lake] = [await add(noe, 'bakery'), await add(ines, 'paris'), await add(ines, 'lake')];
+  const [bakery, paris, lake] = [
+    await add(noe, 'bakery'),
+    await add(ines, 'paris'),
+    await add(ines, 'lake'),
+  ];
   const [tower, bouquet] = [await add(camille, 'tower'), await add(camille, 'bouquet')];
   const dice = await add(noe, 'dice');
   await wish(camille, bakery, lake);
   await wish(noe, bouquet, tower);
   await wish(ines, dice);
-  await camille(wishesApi.create, { body: { words: 'night', category: ['puzzle'], scope: 'near' } });
+  await camille(wishesApi.create, {
+    body: { words: 'night', category: ['puzzle'], scope: 'near' },
+  });
   await noe(circlesApi.start, { body: { itemIds: [dice, paris, tower] } });
 }

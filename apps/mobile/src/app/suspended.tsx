@@ -1,1 +1,3 @@
-export { SuspendedScreen as default } from '@/features/moderation/SuspendedScreen';
+import { signedIn } from '@/shell/signed-in';
+
+export default signedIn('SuspendedScreen');

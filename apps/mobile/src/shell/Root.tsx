@@ -5,7 +5,7 @@ import type { Me } from '@puzzle-swap/domain/members';
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { restoreLanguage, setLanguage } from '@/i18n';
 import { AccountProvider } from '@/platform/account';
 import { followDevice } from '@/platform/network';
@@ -14,6 +14,7 @@ import { restoreSession, useSession } from '@/platform/session';
 import { fonts } from '@/ui/theme';
 import { Frame } from './Frame';
 import { useLinkAfterSignIn } from './links';
+import { loadSignedInScreens } from './signed-in';
 
 followDevice();
 void SplashScreen.preventAutoHideAsync();
@@ -21,21 +22,33 @@ void SplashScreen.preventAutoHideAsync();
 async function restoreDevice(): Promise<void> {
   await Promise.allSettled([restoreServerUrl(), restoreLanguage()]);
   await restoreSession();
+  // A failure shows when a route asks for its screen.
+  if (useSession.getState().me) await loadSignedInScreens().catch(() => undefined);
+}
+
+function audienceOf(me: Me | null) {
+  if (!me) return 'guest';
+  if (me.status === 'suspended') return 'suspended';
+  return me.profileComplete ? 'member' : 'newcomer';
 }
 
 /** Routes outside these groups, such as the legal pages, are open to anyone. */
 function Routes({ me }: { me: Me | null }) {
-  useLinkAfterSignIn();
+  const audience = audienceOf(me);
+  useLinkAfterSignIn(audience === 'member');
   useEffect(() => SplashScreen.hide(), []);
   return (
     <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Protected guard={me?.profileComplete === true}>
+      <Stack.Protected guard={audience === 'member'}>
         <Stack.Screen name="(member)" />
       </Stack.Protected>
-      <Stack.Protected guard={me?.profileComplete === false}>
+      <Stack.Protected guard={audience === 'newcomer'}>
         <Stack.Screen name="setup" />
       </Stack.Protected>
-      <Stack.Protected guard={me === null}>
+      <Stack.Protected guard={audience === 'suspended'}>
+        <Stack.Screen name="suspended" />
+      </Stack.Protected>
+      <Stack.Protected guard={audience === 'guest'}>
         <Stack.Screen name="(guest)" />
       </Stack.Protected>
     </Stack>
@@ -43,7 +56,8 @@ function Routes({ me }: { me: Me | null }) {
 }
 
 export function Root() {
-  const { restored, me } = useSession();
+  const me = useSession((session) => session.me);
+  const [restored, setRestored] = useState(false);
   const [fontsLoaded, fontsFailed] = useFonts({
     [fonts.heading]: Fraunces_600SemiBold,
     [fonts.text]: Figtree_400Regular,
@@ -51,7 +65,7 @@ export function Root() {
   });
   const language = me?.language;
 
-  useEffect(() => void restoreDevice(), []);
+  useEffect(() => void restoreDevice().finally(() => setRestored(true)), []);
   useEffect(() => language && setLanguage(language), [language]);
 
   if (!restored || !(fontsLoaded || fontsFailed)) return null;

@@ -23,10 +23,9 @@ export function receiveLink(url: string): string {
 if (Platform.OS === 'web') receiveLink(window.location.href);
 
 /** The router turns a guest away from a member's screen. This goes there once they are in. */
-export function useLinkAfterSignIn(): void {
+export function useLinkAfterSignIn(isMember: boolean): void {
   const { route, turnedAway } = useLink();
   const [pathname, [group]] = [usePathname(), useSegments()];
-  const isMember = useSession(({ me }) => me?.profileComplete === true);
   // A remembered sign-in may turn out to have expired.
   const isConfirmed = useSession(({ accessToken }) => accessToken !== undefined);
 

@@ -1,11 +1,5 @@
-import { Stack } from 'expo-router';
-import { useLiveUpdates } from '@/features/notifications/use-live-updates';
-import { useOfflineSupport } from '@/features/outbox/use-offline-support';
+import { signedIn } from '@/shell/signed-in';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
-export default function MemberLayout() {
-  useLiveUpdates();
-  useOfflineSupport();
-  return <Stack screenOptions={{ headerShown: false }} />;
-}
+export default signedIn('MemberStack');

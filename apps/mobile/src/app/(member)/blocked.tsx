@@ -1,1 +1,3 @@
-export { BlockedScreen as default } from '@/features/blocks/BlockedScreen';
+import { signedIn } from '@/shell/signed-in';
+
+export default signedIn('BlockedScreen');

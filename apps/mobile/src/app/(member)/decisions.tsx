@@ -1,1 +1,3 @@
-export { DecisionsScreen as default } from '@/features/moderation/DecisionsScreen';
+import { signedIn } from '@/shell/signed-in';
+
+export default signedIn('DecisionsScreen');

@@ -1,1 +1,3 @@
-export { DraftsScreen as default } from '@/features/editor/DraftsScreen';
+import { signedIn } from '@/shell/signed-in';
+
+export default signedIn('DraftsScreen');

@@ -1,1 +1,3 @@
-export { EditProfileScreen as default } from '@/features/members/ProfileForm';
+import { signedIn } from '@/shell/signed-in';
+
+export default signedIn('EditProfileScreen');

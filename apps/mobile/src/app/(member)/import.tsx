@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/features/imports/ImportScreen';
+import { signedIn } from '@/shell/signed-in';
+
+export default signedIn('ImportScreen');

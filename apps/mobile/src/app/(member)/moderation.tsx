@@ -1,1 +1,3 @@
-export { ModerationScreen as default } from '@/features/moderation/ModerationScreen';
+import { signedIn } from '@/shell/signed-in';
+
+export default signedIn('ModerationScreen');

@@ -1,1 +1,3 @@
-export { NotificationSettingsScreen as default } from '@/features/notifications/NotificationSettingsScreen';
+import { signedIn } from '@/shell/signed-in';
+
+export default signedIn('NotificationSettingsScreen');

@@ -1,1 +1,3 @@
-export { SignInSettingsScreen as default } from '@/features/auth/SignInSettingsScreen';
+import { signedIn } from '@/shell/signed-in';
+
+export default signedIn('SignInSettingsScreen');

@@ -1,1 +1,3 @@
-export { WishListingsScreen as default } from '@/features/wishes/WishListingsScreen';
+import { signedIn } from '@/shell/signed-in';
+
+export default signedIn('WishListingsScreen');

@@ -1,13 +1,13 @@
-import { ServerField } from '@/features/server/ServerField';
-import { LanguageButton } from '@/ui/LanguageButton';
 import { authApi } from '@puzzle-swap/domain/auth';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { LegalLinks } from '@/features/legal/LegalLinks';
+import { ServerField } from '@/features/server/ServerField';
 import { useLanguage } from '@/i18n';
 import { callAsGuest, startSession } from '@/platform/session';
 import { Button } from '@/ui/Button';
 import { ErrorText } from '@/ui/Field';
+import { LanguageButton } from '@/ui/LanguageButton';
 import { Column } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';

@@ -1,9 +1,9 @@
-import { LanguageButton } from '@/ui/LanguageButton';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/ui/Button';
+import { LanguageButton } from '@/ui/LanguageButton';
 import { Column, Row } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -29,7 +29,9 @@ export function OnboardingScreen() {
   );
   return (
     <Screen footer={footer}>
-<Row justify="flex-end"><LanguageButton /></Row>
+      <Row justify="flex-end">
+        <LanguageButton />
+      </Row>
       <Column gap="lg" justify="center" style={styles.slide}>
         <Illustration step={step} />
         <Text variant="title" centered>

@@ -1,4 +1,3 @@
-import { ShareButton } from '@/ui/ShareButton';
 import { isEditable } from '@puzzle-swap/domain/items';
 import { swapsApi } from '@puzzle-swap/domain/swaps';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -19,6 +18,7 @@ import { Card } from '@/ui/Card';
 import { Column, Row } from '@/ui/Layout';
 import { Picture } from '@/ui/Picture';
 import { BackButton, Screen } from '@/ui/Screen';
+import { ShareButton } from '@/ui/ShareButton';
 import { Unloaded } from '@/ui/States';
 import { Tag } from '@/ui/Tag';
 import { Tappable } from '@/ui/Tappable';
@@ -120,7 +120,9 @@ function ItemDetail({ item }: { item: ShownItem }) {
       <View style={styles.back}>
         <BackButton ground="card" />
         <Row>
-{item.status === 'swappable' && <ShareButton title={item.title} path={`/items/${item.id}`} ground="card" />}
+          {item.status === 'swappable' && (
+            <ShareButton title={item.title} path={`/items/${item.id}`} ground="card" />
+          )}
           {!isOwn && item.status === 'swappable' && <HeartButton itemId={item.id} />}
           <SafetyMenu leave member={item.owner} about={{ type: 'item', id: item.id }} />
         </Row>

@@ -1,1 +1,3 @@
-export { MemberTabs as default } from '@/shell/MemberTabs';
+import { signedIn } from '@/shell/signed-in';
+
+export default signedIn('MemberTabs');

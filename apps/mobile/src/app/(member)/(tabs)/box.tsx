@@ -1,1 +1,3 @@
-export { BoxScreen as default } from '@/features/items/BoxScreen';
+import { signedIn } from '@/shell/signed-in';
+
+export default signedIn('BoxScreen');

@@ -1,1 +1,3 @@
-export { TableScreen as default } from '@/features/items/TableScreen';
+import { signedIn } from '@/shell/signed-in';
+
+export default signedIn('TableScreen');

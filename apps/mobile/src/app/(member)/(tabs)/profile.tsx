@@ -1,1 +1,3 @@
-export { OwnProfileScreen as default } from '@/features/members/OwnProfileScreen';
+import { signedIn } from '@/shell/signed-in';
+
+export default signedIn('OwnProfileScreen');

@@ -1,1 +1,3 @@
-export { SwapsScreen as default } from '@/features/swaps/SwapsScreen';
+import { signedIn } from '@/shell/signed-in';
+
+export default signedIn('SwapsScreen');

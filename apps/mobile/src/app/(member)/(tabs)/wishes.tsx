@@ -1,1 +1,3 @@
-export { WishesScreen as default } from '@/features/wishes/WishesScreen';
+import { signedIn } from '@/shell/signed-in';
+
+export default signedIn('WishesScreen');

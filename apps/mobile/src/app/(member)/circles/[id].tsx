@@ -1,1 +1,3 @@
-export { CircleScreen as default } from '@/features/circles/CircleScreen';
+import { signedIn } from '@/shell/signed-in';
+
+export default signedIn('CircleScreen');

@@ -1,1 +1,3 @@
-export { NewItemScreen as default } from '@/features/editor/NewItemScreen';
+import { signedIn } from '@/shell/signed-in';
+
+export default signedIn('NewItemScreen');

@@ -1,1 +1,3 @@
-export { ThreadScreen as default } from '@/features/swaps/ThreadScreen';
+import { signedIn } from '@/shell/signed-in';
+
+export default signedIn('ThreadScreen');

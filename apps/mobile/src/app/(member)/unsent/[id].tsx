@@ -1,1 +1,3 @@
-export { RefusedItemScreen as default } from '@/features/editor/RefusedItemScreen';
+import { signedIn } from '@/shell/signed-in';
+
+export default signedIn('RefusedItemScreen');

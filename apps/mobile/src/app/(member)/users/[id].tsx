@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from '@/features/members/ProfileScreen';
+import { signedIn } from '@/shell/signed-in';
+
+export default signedIn('ProfileScreen');

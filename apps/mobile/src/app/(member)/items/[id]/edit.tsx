@@ -1,1 +1,3 @@
-export { EditItemScreen as default } from '@/features/editor/EditItemScreen';
+import { signedIn } from '@/shell/signed-in';
+
+export default signedIn('EditItemScreen');

@@ -1,1 +1,3 @@
-export { ItemScreen as default } from '@/features/items/ItemScreen';
+import { signedIn } from '@/shell/signed-in';
+
+export default signedIn('ItemScreen');
