@@ -26,7 +26,7 @@ const test = base.extend({
 test('a newcomer is led to confirm their address', async ({ community, open, codeFor }) => {
   const camille = await community.join('Camille');
   const page = await open(camille);
-  await press(page, 'Confirm your address');
+  await press(page, 'Confirm your e-mail address');
   await press(page, 'I already have a code');
   await field(page, 'Code').fill(await codeFor(camille));
   await press(page, 'Confirm');

@@ -40,7 +40,7 @@ export const legal = {
       },
       members: {
         heading: 'What members see',
-        text: 'Your name, photo, town, rough distance, swappable items, reviews, and the titles and months of past swaps. They never see your address or your kept items. A wish shows only as “wants this item”, inside a match or a request.',
+        text: 'Your name, photo, town, rough distance, swappable items, reviews, and the titles and months of past swaps. They never see your e-mail address or your kept items. A wish shows only as “wants this item”, inside a match or a request.',
       },
       moderators: {
         heading: 'What moderators and the host see',

@@ -42,7 +42,7 @@ export const legal: typeof english = {
       },
       members: {
         heading: 'Ce que voient les membres',
-        text: 'Vos nom, photo, ville, distance approximative, articles à échanger et avis, ainsi que les titres et mois de vos échanges passés. Ils ne voient jamais votre adresse ni les articles que vous gardez. Une envie n’apparaît que sous la forme « veut cet article », dans une suggestion ou une demande.',
+        text: 'Vos nom, photo, ville, distance approximative, articles à échanger et avis, ainsi que les titres et mois de vos échanges passés. Ils ne voient jamais votre adresse e-mail ni les articles que vous gardez. Une envie n’apparaît que sous la forme « veut cet article », dans une suggestion ou une demande.',
       },
       moderators: {
         heading: 'Ce que voient la modération et l’hébergeur',
