@@ -154,3 +154,17 @@ test("a phone's photo is shrunk and set upright before it leaves the browser", a
       .evaluate((image) => [image.naturalWidth, image.naturalHeight]);
   await expect.poll(size).toEqual([1200, 1600]);
 });
+
+test("an item's photos open full screen, one after the other", async ({ community, open }) => {
+  const camille = await community.join('Camille');
+  const photos = [await camille.upload(), await camille.upload()];
+  const page = await open(camille, `items/${(await camille.addItem({ photos })).id}`);
+  await press(page, 'Enlarge the photo');
+  const imageOf = ({ url }) => page.getByRole('dialog').locator(`img[src$="${url}"]`);
+  expect(await imageOf(photos[0]).boundingBox()).toMatchObject(page.viewportSize());
+  await press(page, 'Next photo');
+  await expect(shown(page, '2 of 2')).toBeVisible();
+  await expect(imageOf(photos[1])).toBeInViewport({ ratio: 0.99 });
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

@@ -4,6 +4,7 @@ import Sliders from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { SaveSearchButton } from '@/features/wishes/SaveSearchButton';
 import { useApiPages, useRefreshOnFocus } from '@/platform/queries';
 import { useRemembered } from '@/platform/use-remembered';
 import { Button } from '@/ui/Button';
@@ -65,6 +66,7 @@ export function TableScreen() {
             onPress={() => setFiltering(true)}
           />
         </Row>
+        <SaveSearchButton filters={query} />
       </Column>
       <PagedList
         key={columns}

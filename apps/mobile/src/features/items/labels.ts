@@ -1,5 +1,6 @@
 import { CATEGORIES, CONDITIONS, GAME_LANGUAGES, type ItemCard } from '@puzzle-swap/domain/items';
 import type { TFunction } from 'i18next';
+import { distanceText } from '@/features/places/labels';
 
 export const categoryOptions = (t: TFunction) =>
   CATEGORIES.map((value) => ({ value, label: t(`items.categories.${value}`) }));
@@ -20,7 +21,7 @@ export function whereIs(
   t: TFunction,
   { city, distanceBand }: Pick<ItemCard, 'city' | 'distanceBand'>,
 ): string {
-  return `${city} · ${distanceBand === 'far' ? t('items.far') : t('items.within', { band: distanceBand })}`;
+  return `${city} · ${distanceText(t, distanceBand)}`;
 }
 
 export const gameLanguageOptions = (t: TFunction) =>
