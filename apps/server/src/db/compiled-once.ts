@@ -1,13 +1,54 @@
 import type { Compilable, CompiledQuery } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { isPostgres } from './migrations/schema.ts';
 import type { Db } from './tables/index.ts';
 
-/** For a query with one parameter that runs on every call: building it costs more than running it. */
-export function compiledOnce<R>(build: (db: Db, parameter: string) => Compilable<R>) {
-  const byDialect = new WeakMap<object, CompiledQuery<R>>();
-  return async (db: Db, parameter: string): Promise<R[]> => {
+/** Stands for a value while a query is built. */
+class Slot {
+  readonly name: string;
+  constructor(name: string) {
+    this.name = name;
+  }
+}
+
+const MAX_SHAPES = 500;
+
+/**
+ * For a query that runs so often that building it would cost more than running it. `build` runs
+ * once for each `shape`, and must only pass its `values` on as parameters, never look at them.
+ */
+export function compiledByShape<
+  Values extends Record<keyof Values, string | number>,
+  R,
+  Shape = void,
+>(build: (db: Db, values: Values, shape: Shape) => Compilable<R>) {
+  const slots = new Proxy({} as Values, { get: (_, name) => new Slot(String(name)) });
+  const byDialect = new WeakMap<object, LRUCache<string, CompiledQuery<R>>>();
+
+  function compile(db: Db, shape: Shape): CompiledQuery<R> {
     const { adapter } = db.getExecutor();
-    const compiled = byDialect.get(adapter) ?? build(db, parameter).compile();
-    byDialect.set(adapter, compiled);
-    return (await db.executeQuery<R>({ ...compiled, parameters: [parameter] })).rows;
+    const known = byDialect.get(adapter) ?? new LRUCache({ max: MAX_SHAPES });
+    const key = JSON.stringify(shape ?? null);
+    const found = known.get(key);
+    if (found) return found;
+    const query = build(db, slots, shape).compile();
+    // SQLite plans again whenever a bare parameter might match a partial index. A sign hides it.
+    const compiled = isPostgres(db) ? query : { ...query, sql: query.sql.replaceAll('?', '+?') };
+    byDialect.set(adapter, known.set(key, compiled));
+    return compiled;
+  }
+
+  return async (db: Db, values: Values, shape: Shape): Promise<R[]> => {
+    const compiled = compile(db, shape);
+    const parameters = compiled.parameters.map((value) =>
+      value instanceof Slot ? values[value.name as keyof Values] : value,
+    );
+    return (await db.executeQuery<R>({ ...compiled, parameters })).rows;
   };
+}
+
+/** The same for a query with one shape and one parameter. */
+export function compiledOnce<R>(build: (db: Db, parameter: string) => Compilable<R>) {
+  const run = compiledByShape((db, { parameter }: { parameter: string }) => build(db, parameter));
+  return (db: Db, parameter: string) => run(db, { parameter });
 }

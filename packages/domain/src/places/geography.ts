@@ -57,9 +57,11 @@ export function distanceKm(a: Point, b: Point): number {
   return Math.acos(Math.max(-1, Math.min(1, closeness(a, b)))) * EARTH_RADIUS_KM;
 }
 
+const [AT_NEAR, AT_20, AT_5] = [closenessAt(NEAR_KM), closenessAt(20), closenessAt(5)];
+
 export function distanceBand(a: Point, b: Point): DistanceBand {
   const between = closeness(a, b);
-  if (between <= closenessAt(NEAR_KM)) return 'far';
-  if (between <= closenessAt(20)) return '<50';
-  return between <= closenessAt(5) ? '<20' : '<5';
+  if (between <= AT_NEAR) return 'far';
+  if (between <= AT_20) return '<50';
+  return between <= AT_5 ? '<20' : '<5';
 }

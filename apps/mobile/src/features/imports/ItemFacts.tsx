@@ -6,7 +6,11 @@ import { Column, Row } from '@/ui/Layout';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 
-function Homes({ item: { homes, foundComplete } }: { item: Item }) {
+interface FactsProps {
+  item: Omit<Item, 'photos'>;
+}
+
+function Homes({ item: { homes, foundComplete } }: FactsProps) {
   const { t } = useTranslation();
   const parts = [t('imports.homes', { count: homes })];
   if (foundComplete > 0) parts.push(t('imports.foundComplete', { count: foundComplete }));
@@ -21,7 +25,7 @@ function Homes({ item: { homes, foundComplete } }: { item: Item }) {
 }
 
 /** The optional details that the owner gave, and how far this copy has travelled. */
-export function ItemFacts({ item }: { item: Item }) {
+export function ItemFacts({ item }: FactsProps) {
   const { t } = useTranslation();
   const { brand, setNumber, barcode, gameLanguage, delivery } = item;
   const values = {

@@ -30,6 +30,7 @@ export const imports = {
   items_other: '{{count, number}} new items',
   wishes_one: '{{count}} wish',
   wishes_other: '{{count, number}} wishes',
+  wishLimit: 'You can hold {{limit, number}} wishes, so the last ones will be left out.',
   already_one: '{{count}} already in your box',
   already_other: '{{count, number}} already in your box',
   andMore_one: 'and {{count}} more',

@@ -29,6 +29,7 @@ export const imports: typeof english = {
   items_other: '{{count, number}} nouveaux articles',
   wishes_one: '{{count}} envie',
   wishes_other: '{{count, number}} envies',
+  wishLimit: 'Vous pouvez avoir {{limit, number}} envies : les dernières seront laissées de côté.',
   already_one: '{{count}} déjà dans votre boîte',
   already_other: '{{count, number}} déjà dans votre boîte',
   andMore_one: 'et {{count}} autre',

@@ -1,9 +1,20 @@
 import { foldedWords } from '@puzzle-swap/domain/core';
 import { type Kysely, sql } from 'kysely';
 import { addColumns } from './add-columns.ts';
-import { COUNTER, createIndex, createTable, FLAG, INTEGER, TEXT, TIME, USER } from './schema.ts';
+import {
+  COUNTER,
+  createIndex,
+  createTable,
+  FLAG,
+  INTEGER,
+  isPostgres,
+  TEXT,
+  TIME,
+  USER,
+} from './schema.ts';
 
-const BATCH = 500;
+const BATCH = 100;
+const LISTED = `status = 'swappable' and "ownerAbsent" = 0`;
 
 interface StoredItem {
   id: string;
@@ -13,58 +24,95 @@ interface StoredItem {
 }
 
 /** Until now an item had no brand or set number, so its words are those of its title. */
-async function indexTitles(db: Kysely<unknown>, items: StoredItem[]): Promise<void> {
-  const listings = [];
-  for (const { id, title, status, listedAt } of items) {
-    const words = [...new Set(foldedWords(title))];
-    await sql`update items set words = ${` ${words.join(' ')}`} where id = ${id}`.execute(db);
-    if (status === 'swappable')
-      listings.push(...words.map((word) => sql`(${word}, ${sql.lit(listedAt)}, ${id})`));
-  }
+async function indexTitles(db: Kysely<unknown>, stored: StoredItem[]): Promise<void> {
+  const items = stored.map((item) => {
+    const list = [...new Set(foldedWords(item.title))];
+    return { ...item, list, words: list.map((word) => ` ${word}`).join('') };
+  });
+  await sql`with titles (id, words) as (
+      values ${sql.join(items.map(({ id, words }) => sql`(${id}, ${words})`))}
+    ) update items set words = titles.words from titles where titles.id = items.id`.execute(db);
+
+  const listings = items
+    .filter(({ status }) => status === 'swappable')
+    .flatMap(({ id, listedAt, list, words }) =>
+      list.map((word) => sql`(${word}, ${listedAt}, ${id}, ${words})`),
+    );
   if (listings.length === 0) return;
-  await sql`insert into "listingWords" (word, "listedAt", "itemId")
+  await sql`insert into "listingWords" (word, "listedAt", "itemId", words)
     values ${sql.join(listings)}`.execute(db);
 }
 
-async function indexStoredItems(db: Kysely<unknown>): Promise<void> {
-  for (let after: string | undefined = ''; after !== undefined; ) {
-    const { rows }: { rows: StoredItem[] } = await sql<StoredItem>`
-      select id, title, status, "listedAt" from items
+async function createSearchIndex(db: Kysely<unknown>): Promise<void> {
+  // Either way, a word's rows are read whole from one run of one tree.
+  const [text, included, storage] = isPostgres(db)
+    ? [sql`text collate "C"`, sql`include (words)`, sql``]
+    : [sql`text`, sql``, sql`without rowid`];
+  await sql`create table "listingWords" (
+    word ${text} not null,
+    "listedAt" bigint not null,
+    "itemId" ${text} not null references items (id) on delete cascade,
+    words ${text} not null,
+    primary key (word, "listedAt", "itemId") ${included}
+  ) ${storage}`.execute(db);
+
+  for (let after = ''; ; ) {
+    const { rows } = await sql<StoredItem>`select id, title, status, "listedAt" from items
       where id > ${after} order by id limit ${BATCH}`.execute(db);
+    const last = rows.at(-1);
+    if (!last) break;
     await indexTitles(db, rows);
-    after = rows.at(-1)?.id;
+    after = last.id;
   }
+  await createIndex(db, 'listingWords', 'item', ['itemId']);
 }
 
-export async function up(db: Kysely<unknown>): Promise<void> {
-  await addColumns(db, 'items', {
-    brand: 'text',
-    setNumber: 'text',
-    barcode: 'text',
-    gameLanguage: 'text',
-    smokeFree: FLAG,
-    petFree: FLAG,
-    delivery: 'text',
-    words: "text not null default ''",
-    brandWords: "text not null default ''",
-    earlierHomes: COUNTER,
-    earlierComplete: COUNTER,
-    importId: 'text',
-    importKey: 'text',
-  });
+async function createItemIndexes(db: Kysely<unknown>): Promise<void> {
+  await createIndex(db, 'items', 'box', [
+    'ownerId',
+    'status',
+    'createdAt',
+    'id',
+    'importId',
+    'words',
+  ]);
   await createIndex(db, 'items', 'import', ['importId'], { where: '"importId" is not null' });
-  for (const code of ['barcode', 'setNumber']) {
+  for (const code of ['barcode', 'setNumber'])
     await createIndex(db, 'items', code, [code, 'listedAt'], { where: `"${code}" is not null` });
-  }
 
-  await createTable(db, 'listingWords', ['word', 'listedAt', 'itemId'], {
-    word: TEXT,
-    listedAt: TIME,
-    itemId: 'text not null references items (id) on delete cascade',
+  // These hold every column that the Table filters on, so a row is read only to be shown.
+  const filtered = [
+    'category',
+    'condition',
+    'pieceCount',
+    'ownerId',
+    'revision',
+    'gameLanguage',
+    'delivery',
+    'smokeFree',
+    'petFree',
+    'words',
+    'brandWords',
+  ];
+  const newest = ['listedAt', 'id'];
+  await createIndex(db, 'items', 'world', [...newest, 'country', ...filtered], { where: LISTED });
+  await createIndex(db, 'items', 'near', ['tile', ...newest, 'x', 'y', 'z', ...filtered], {
+    where: LISTED,
   });
-  await createIndex(db, 'listingWords', 'item', ['itemId']);
-  await indexStoredItems(db);
 
+  // Every listing has a cover. Asking for one keeps these from queries that do not mean to use them.
+  const shortcut = (name: string, columns: string[], only = '') =>
+    createIndex(db, 'items', name, [...columns, ...newest], {
+      where: `${LISTED} and "coverId" is not null ${only}`,
+    });
+  await shortcut('kind', ['category', 'pieceCount']);
+  await shortcut('country', ['country']);
+  for (const name of ['gameLanguage', 'delivery'])
+    await shortcut(name, [name], `and "${name}" is not null`);
+  for (const name of ['smokeFree', 'petFree']) await shortcut(name, [name], `and "${name}" = 1`);
+}
+
+async function createImports(db: Kysely<unknown>): Promise<void> {
   await createTable(db, 'imports', ['id'], {
     id: TEXT,
     ownerId: USER,
@@ -80,7 +128,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     updatedAt: TIME,
   });
   await createIndex(db, 'imports', 'owner', ['ownerId', 'state', 'createdAt', 'id']);
+}
 
+/** What was received in earlier swaps can be added to a box too. */
+async function createHandovers(db: Kysely<unknown>): Promise<void> {
   await createTable(db, 'handovers', ['itemId'], {
     itemId: TEXT,
     brand: 'text',
@@ -94,4 +145,29 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     select "itemId", 1, max(case when condition in ('like_new', 'complete_used') then 1 else 0 end)
     from "swapItems" join swaps on swaps.id = "swapId"
     where state = 'completed' group by "itemId"`.execute(db);
+}
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  for (const name of ['items_box', 'items_world', 'items_near'])
+    await sql`drop index ${sql.id(name)}`.execute(db);
+  await addColumns(db, 'items', {
+    brand: 'text',
+    setNumber: 'text',
+    barcode: 'text',
+    gameLanguage: 'text',
+    smokeFree: FLAG,
+    petFree: FLAG,
+    delivery: 'text',
+    words: "text not null default ''",
+    brandWords: "text not null default ''",
+    revision: COUNTER,
+    earlierHomes: COUNTER,
+    earlierComplete: COUNTER,
+    importId: 'text',
+    importKey: 'text',
+  });
+  await createSearchIndex(db);
+  await createItemIndexes(db);
+  await createImports(db);
+  await createHandovers(db);
 }

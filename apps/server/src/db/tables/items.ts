@@ -31,6 +31,8 @@ export interface ItemTables {
     /** The homes before this one, and how many of them found the copy complete. */
     earlierHomes: Generated<number>;
     earlierComplete: Generated<number>;
+    /** Rises whenever its card changes, so that a remembered card is known to be current. */
+    revision: Generated<number>;
     importId: string | null;
     /** Which product the imported row was, however the item has been edited since. */
     importKey: string | null;
@@ -54,5 +56,5 @@ export interface ItemTables {
     foundComplete: number;
   };
   /** The search index: a row for each word of each swappable item. */
-  listingWords: { word: string; listedAt: Time; itemId: string };
+  listingWords: { word: string; listedAt: Time; itemId: string; words: string };
 }

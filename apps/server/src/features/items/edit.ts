@@ -75,7 +75,7 @@ export async function updateItem(
     await attachPhotos(write, owner.id, id, input);
     await write.db
       .updateTable('items')
-      .set({ ...columns, updatedAt: write.now })
+      .set({ ...columns, revision: before.revision + 1, updatedAt: write.now })
       .where('id', '=', id)
       .execute();
     await indexListing(write.db, item);

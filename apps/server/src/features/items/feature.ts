@@ -1,5 +1,6 @@
 import { itemsApi } from '@puzzle-swap/domain/items';
 import { command } from '../../http/command.ts';
+import { asReply } from '../../http/json.ts';
 import { route } from '../../http/route.ts';
 import { type Feature, on } from '../../kernel/feature.ts';
 import { memberPresenceChanged } from '../members/events.ts';
@@ -15,7 +16,8 @@ export const items: Feature = {
   routes: [
     route(itemsApi.table, {
       access: 'member',
-      handle: (context, { member, query }) => tablePage(context, member, query),
+      handle: async (context, { member, query, response }) =>
+        asReply(response, await tablePage(context, member, query)),
     }),
 
     route(itemsApi.box, {
@@ -48,8 +50,8 @@ export const items: Feature = {
 
     route(itemsApi.ofMember, {
       access: 'member',
-      handle: (context, { member, params, query }) =>
-        listedByMember(context, member, params.id, query.cursor),
+      handle: async (context, { member, params, query, response }) =>
+        asReply(response, await listedByMember(context, member, params.id, query.cursor)),
     }),
 
     route(itemsApi.get, {

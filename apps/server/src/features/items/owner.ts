@@ -13,5 +13,9 @@ export async function followOwner(
   { memberId }: { memberId: string },
 ): Promise<void> {
   const columns = ownerColumns(await getUser(db, memberId));
-  await db.updateTable('items').set(columns).where('ownerId', '=', memberId).execute();
+  await db
+    .updateTable('items')
+    .set((eb) => ({ ...columns, revision: eb('revision', '+', 1) }))
+    .where('ownerId', '=', memberId)
+    .execute();
 }

@@ -31,7 +31,8 @@ function itemPhoto(read: Read, item: CardRow, publicId: string) {
   return item.status === 'hidden' ? signedPhoto(read, publicId) : publicPhoto(publicId);
 }
 
-export function itemCard(read: Read, item: CardRow, viewer: Point): ItemCard {
+/** The part of a card that is the same for everyone. */
+export function cardContent(read: Read, item: CardRow): Omit<ItemCard, 'distanceBand'> {
   return {
     id: item.id,
     ownerId: item.ownerId,
@@ -42,8 +43,11 @@ export function itemCard(read: Read, item: CardRow, viewer: Point): ItemCard {
     status: item.status,
     photos: item.coverId ? [itemPhoto(read, item, item.coverId)] : [],
     city: item.city,
-    distanceBand: distanceBand(viewer, item),
   };
+}
+
+export function itemCard(read: Read, item: CardRow, viewer: Point): ItemCard {
+  return { ...cardContent(read, item), distanceBand: distanceBand(viewer, item) };
 }
 
 export function detailsOf(item: Row<'items'>): ItemDetails {

@@ -13,15 +13,15 @@ export function wordColumns(item: Named) {
 }
 
 /** A folded word has only letters and digits, so nothing in it is a wildcard. */
-export function hasWordStarting(column: 'words' | 'brandWords', word: string): RawBuilder<SqlBool> {
-  return sql`${sql.ref(`items.${column}`)} like ${`% ${word}%`}`;
+export function hasWordStarting(column: string, word: string): RawBuilder<SqlBool> {
+  return sql`${sql.ref(column)} like ${`% ${word}%`}`;
 }
 
 /** Brings the search index, which holds only swappable items, in line with this one. */
 export async function indexListing(db: Db, item: Row<'items'>): Promise<void> {
-  const { id: itemId, listedAt } = item;
+  const { id: itemId, listedAt, words } = item;
   await db.deleteFrom('listingWords').where('itemId', '=', itemId).execute();
   if (item.status !== 'swappable' || listedAt === null) return;
-  const rows = itemWords(item).map((word) => ({ word, listedAt, itemId }));
+  const rows = itemWords(item).map((word) => ({ word, listedAt, itemId, words }));
   if (rows.length > 0) await db.insertInto('listingWords').values(rows).execute();
 }

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { oneOf } from '../../db/one-of.ts';
 import type { Db, Row } from '../../db/tables/index.ts';
 import type { Write } from '../../kernel/context.ts';
-import { newestMatches } from '../items/table.ts';
+import { newestMatches } from '../items/newest.ts';
 import type { User } from '../members/queries.ts';
 import { anchorOf } from './anchors.ts';
 

@@ -18,6 +18,8 @@ const ZIP_SIGNATURE = 'PK\x03\x04';
 const ZIP_CHUNK = 4096;
 // Longer than anything that is kept, and short enough for any pattern to read quickly.
 const CELL_LENGTH = 4000;
+// Putting a long run of them in Unicode's order takes time by the square of its length.
+const PILED_ACCENTS = /(\p{M}{8})\p{M}+/gu;
 
 function addRow(rows: SheetRow[], number: number, values: unknown[]): void {
   const width = values.findLastIndex((value) => String(value ?? '').trim() !== '') + 1;
@@ -27,7 +29,7 @@ function addRow(rows: SheetRow[], number: number, values: unknown[]): void {
     throw importErrors.import_too_many_rows('file');
   const cells = values.slice(0, width).map((value) => {
     const text = value instanceof Date ? value.toISOString().slice(0, 10) : String(value ?? '');
-    return text.trim().slice(0, CELL_LENGTH);
+    return text.trim().slice(0, CELL_LENGTH).replace(PILED_ACCENTS, '$1');
   });
   rows.push({ number, cells });
 }

@@ -16,7 +16,8 @@ export interface SheetRow {
 export const HEADING_SEARCH_ROWS = 30;
 
 /** "Qty owned", "QtyOwned" and "qty_owned (optional)" are one heading. */
-const keyOf = (heading: string) => foldedWords(heading.replace(/\([^()]*\)\s*$/, '')).join('');
+const keyOf = (heading: string) =>
+  foldedWords(heading.slice(0, 100).replace(/\([^()]*\)\s*$/, '')).join('');
 
 const KNOWN = new Map(
   IMPORT_FIELDS.flatMap((field) =>
