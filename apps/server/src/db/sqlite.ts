@@ -6,16 +6,29 @@ import {
   Kysely,
   SqliteAdapter,
   SqliteDialect,
+  type SqliteDialectConfig,
   SqliteDriver,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Database } from './database.ts';
 import type { Tables } from './tables/index.ts';
 
-/** Takes the write lock up front: a transaction that upgrades later can fail without waiting. */
-class ImmediateDriver extends SqliteDriver {
+class Driver extends SqliteDriver {
+  readonly #file: Sqlite.Database;
+
+  constructor(config: SqliteDialectConfig, file: Sqlite.Database) {
+    super(config);
+    this.#file = file;
+  }
+
+  /** Takes the write lock up front: a transaction that upgrades later can fail without waiting. */
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+
+  /** A commit that finds the disk full rolls itself back, and a second try would hide its error. */
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.#file.inTransaction) await super.rollbackTransaction(connection);
   }
 }
 
@@ -55,7 +68,7 @@ export async function openSqlite(path: string): Promise<Database> {
     database: { prepare: (sql: string) => statements.memo(sql), close: () => file.close() },
   };
   const dialect = new SqliteDialect(config);
-  dialect.createDriver = () => new ImmediateDriver(config);
+  dialect.createDriver = () => new Driver(config, file);
   dialect.createAdapter = () => new TransactionalAdapter();
 
   const db = new Kysely<Tables>({ dialect });

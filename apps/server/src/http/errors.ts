@@ -11,8 +11,9 @@ const OUTAGE_CODES = [
   /^(08...|25006|53...|57P0.|58030)$/,
 ];
 
-// What `pg` says, with no code, when it loses a connection or cannot get one.
-const LOST_CONNECTION = /^Connection terminated|is not queryable$|^timeout exceeded/;
+// What `pg` and Kysely say, with no code, when a connection is lost or cannot be had.
+const LOST_CONNECTION =
+  /^Connection terminated|is not queryable$|has been discarded$|^timeout exceeded/;
 
 /** Whether the fault lies in something that the server depends on, so that a retry may work. */
 function isOutage(error: unknown): boolean {
