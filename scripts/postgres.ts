@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { chownSync, mkdtempSync, rmSync } from 'node:fs';
+import { chownSync, existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
@@ -8,6 +8,10 @@ import { findInitdb } from './programs.ts';
 
 export interface ThrowawayPostgres {
   url: string;
+  /** Ends it without a checkpoint, as a crash would. */
+  crash(): void;
+  start(): void;
+  /** Also deletes its data. */
   stop(): void;
 }
 
@@ -20,7 +24,7 @@ export async function freePort(): Promise<number> {
 }
 
 /** PostgreSQL refuses to run as root. */
-function unprivilegedUser() {
+export function unprivilegedUser() {
   if (process.getuid?.() !== 0) return undefined;
   const id = (flag: string) => Number(execFileSync('id', [flag, 'nobody'], { encoding: 'utf8' }));
   return { uid: id('-u'), gid: id('-g') };
@@ -46,11 +50,15 @@ export async function startPostgres(
   const all = { port, listen_addresses: '127.0.0.1', unix_socket_directories: folder, ...settings };
   const options = Object.entries(all).map(([name, value]) => `-c ${name}=${value}`);
   run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
-  run('pg_ctl', '-l', 'log', '-o', options.join(' '), 'start');
+  const start = () => run('pg_ctl', '-l', 'log', '-o', options.join(' '), 'start');
+  const crash = () => run('pg_ctl', '-m', 'immediate', 'stop');
+  start();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    crash,
+    start,
     stop() {
-      run('pg_ctl', '-m', 'immediate', 'stop');
+      if (existsSync(join(folder, 'data/postmaster.pid'))) crash();
       rmSync(folder, { recursive: true, force: true });
     },
   };

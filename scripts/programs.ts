@@ -24,6 +24,8 @@ export function findInitdb(): string | undefined {
   return [...packaged, ...onPath('initdb')].find(existsSync);
 }
 
+export const findStrace = () => onPath('strace').find(existsSync);
+
 /** Looks for a program and, where apt may be used without asking, installs it if it is missing. */
 export function provide(find: () => string | undefined, debianPackage: string): boolean {
   if (!find() && process.getuid?.() === 0) {

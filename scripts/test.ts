@@ -1,6 +1,8 @@
 import { spawnSync } from 'node:child_process';
-import { findChromium, findInitdb, provide } from './programs.ts';
+import { findChromium, findInitdb, findStrace, provide } from './programs.ts';
 
+const isSlow = process.argv[2] === 'slow';
+if (isSlow) provide(findStrace, 'strace');
 const hasPostgres = provide(findInitdb, 'postgresql');
 const hasChromium = provide(findChromium, 'chromium');
 
@@ -10,7 +12,7 @@ const inBrowser = (step: string) => (hasChromium ? [step] : []);
 const QUICK = ['lint', 'types', 'imports', `test:server -- ${databases}`, ...inBrowser('test:e2e')];
 const SLOW = ['build:phone', `test:server -- --mode slow ${databases}`];
 
-const failed = (process.argv[2] === 'slow' ? SLOW : QUICK).filter(
+const failed = (isSlow ? SLOW : QUICK).filter(
   (step) => spawnSync(`npm run --silent ${step}`, { shell: true, stdio: 'inherit' }).status !== 0,
 );
 

@@ -3,8 +3,10 @@ import { existsSync, globSync, readdirSync, writeFileSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
+import { importsApi } from '@puzzle-swap/domain/imports';
 import { placesApi } from '@puzzle-swap/domain/places';
 import { describe, expect, inject, test } from 'vitest';
+import { asFile } from './testing/pictures.ts';
 import { freshSettings, runCommand, serve, temporaryFolder } from './testing/process.ts';
 
 // A host's shell: the machine's own Node, and nothing from this checkout or from `npm run`.
@@ -53,6 +55,10 @@ describe.skipIf(inject('postgresUrl'))('in an empty folder, the package serves',
     const item = await member.addItem();
     const towns = await member.call(placesApi.searchCities, { query: { q: 'lyon' } });
     expect(towns.items[0].name).toBe('Lyon');
+
+    // Files are read in a worker thread, which is a script of its own.
+    const file = asFile('Title,Pieces\nOld mill,500\n', 'shelf.csv');
+    expect(await member.call(importsApi.upload, { file })).toMatchObject({ itemCount: 1 });
 
     const page = await (await fetch(server.url)).text();
     const [, script] = /<script src="([^"]+)"/.exec(page);

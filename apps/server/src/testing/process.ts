@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { membersApi } from '@puzzle-swap/domain/members';
-import { onTestFinished } from 'vitest';
+import { onTestFailed, onTestFinished } from 'vitest';
 import { freePort } from '../../../../scripts/postgres.ts';
 import { createAccessTokens } from '../platform/access-tokens.ts';
 import { systemClock } from '../platform/clock.ts';
@@ -45,6 +45,14 @@ function start(args: string[], settings, { cli = CLI, wrapper = [], cwd = undefi
     return exited;
   }
   onTestFinished(() => stop('SIGKILL'));
+  onTestFailed(() =>
+    console.error(
+      output
+        .match(/^(?!{"level":"info").+/gm)
+        ?.slice(-5)
+        .join('\n'),
+    ),
+  );
   return { child, exited, stop, output: () => output };
 }
 

@@ -1,0 +1,66 @@
+import { DAY } from '@puzzle-swap/domain/core';
+import { isOpen } from '@puzzle-swap/domain/swaps';
+import fc from 'fast-check';
+import { expect, inject, test } from 'vitest';
+import { startCommunity } from '../testing/community.ts';
+import { freshDatabaseUrl } from '../testing/test.ts';
+import { startGame } from './game.ts';
+import { expectConsistent } from './invariants.ts';
+import { MOVES } from './moves.ts';
+
+const isSoak = inject('effort') > 1;
+
+const move = fc.record({
+  name: fc.constantFrom(
+    ...Object.entries(MOVES).flatMap(([name, [weight]]) => Array(weight).fill(name)),
+  ),
+  dice: fc.array(fc.nat(839), { minLength: 12, maxLength: 12 }),
+});
+/** The moves of one step race each other. */
+const step = fc.oneof({ arbitrary: fc.tuple(move), weight: 4 }, fc.tuple(move, move, move));
+const story = fc.array(step, { minLength: 100, maxLength: 200, size: 'max' });
+
+test('whatever members do, the community stays consistent and every swap ends', async () => {
+  const succeeded = new Map<string, number>();
+
+  async function playOut(steps) {
+    const community = await startCommunity({ DATABASE_URL: await freshDatabaseUrl() });
+    const { db, clock } = community.context;
+    const check = (when) => expectConsistent(db, { now: clock.now(), when });
+    try {
+      const game = await startGame(community);
+      for (const moves of steps) {
+        const played = await Promise.allSettled(
+          moves.map(({ name, dice }) => game.play(MOVES[name][1], dice)),
+        );
+        for (const [index, { status, reason, value }] of played.entries()) {
+          if (status === 'rejected') throw reason;
+          const { name } = moves[index];
+          if (value) succeeded.set(name, (succeeded.get(name) ?? 0) + 1);
+        }
+        await check(`after ${moves.map(({ name }) => name).join(' and ')}`);
+      }
+      // Everyone falls silent, for longer than the longest chain of reminders and deadlines.
+      for (let month = 0; month < 6; month++) {
+        await game.wait(45 * DAY);
+        await community.runJobs();
+        await check('in silence');
+      }
+      expect((await game.rows('swaps')).filter(({ state }) => isOpen(state))).toEqual([]);
+    } finally {
+      await community.close();
+    }
+  }
+
+  await fc.assert(fc.asyncProperty(story, playOut), {
+    seed: inject('seed'),
+    numRuns: 2 * inject('effort'),
+    unbiased: true,
+    // Shrinking would replay a story hundreds of times, and its races would not repeat.
+    endOnFailure: true,
+  });
+  if (isSoak) console.log('Moves that went through:', Object.fromEntries(succeeded));
+  // Races make the rarer moves a matter of luck in a short run.
+  const expected = isSoak ? Object.keys(MOVES) : ['request', 'accept', 'deliver', 'say', 'report'];
+  expect(expected.filter((name) => !succeeded.has(name))).toEqual([]);
+});
