@@ -6,6 +6,9 @@ export type PhotoSize = 'full' | 'thumb';
 export type EncodedPhoto = Record<PhotoSize, Buffer>;
 
 const THUMB_SIDE = 420;
+/** So that a page of 20 stays under 500 KB. Puzzle boxes are the busiest of pictures. */
+const THUMB_BYTES = 24_000;
+const THUMB_QUALITIES = [70, 50, 30, 15];
 
 // Only formats that cameras and phones save. SVG above all is a program, not a photo.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -18,6 +21,19 @@ sharp.cache(false);
 
 function refuseUnreadable(): never {
   throw photoErrors.not_a_photo('file');
+}
+
+async function encodeThumb(full: Buffer): Promise<Buffer> {
+  const { data, info } = await sharp(full)
+    .resize(THUMB_SIDE, THUMB_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  let thumb = data;
+  for (const quality of THUMB_QUALITIES) {
+    thumb = await sharp(data, { raw: info }).webp({ quality, effort: 2 }).toBuffer();
+    if (thumb.length <= THUMB_BYTES) break;
+  }
+  return thumb;
 }
 
 /** Upright, in sRGB and without metadata, where GPS would undo the member's coarse area. */
@@ -40,9 +56,5 @@ export async function encodePhoto(original: Uint8Array): Promise<EncodedPhoto> {
     .jpeg({ quality: 82 })
     .toBuffer()
     .catch(refuseUnreadable);
-  const thumb = await sharp(full)
-    .resize(THUMB_SIDE, THUMB_SIDE, { fit: 'inside', withoutEnlargement: true })
-    .webp({ quality: 70, effort: 2 })
-    .toBuffer();
-  return { full, thumb };
+  return { full, thumb: await encodeThumb(full) };
 }
