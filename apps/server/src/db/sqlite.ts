@@ -8,10 +8,14 @@ import {
   SqliteDialect,
   type SqliteDialectConfig,
   SqliteDriver,
+  sql,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Database } from './database.ts';
-import type { Tables } from './tables/index.ts';
+import type { Db, Tables } from './tables/index.ts';
+
+// Lets a command write while the server runs.
+const BUSY_TIMEOUT = 10_000;
 
 class Driver extends SqliteDriver {
   readonly #file: Sqlite.Database;
@@ -52,8 +56,7 @@ async function switchToWal(file: Sqlite.Database, attemptsLeft = 50): Promise<vo
 }
 
 export async function openSqlite(path: string): Promise<Database> {
-  // The timeout lets a command write while the server runs.
-  const file = new Sqlite(path, { timeout: 10_000 });
+  const file = new Sqlite(path, { timeout: BUSY_TIMEOUT });
   await switchToWal(file);
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
@@ -62,10 +65,10 @@ export async function openSqlite(path: string): Promise<Database> {
 
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 500,
-    memoMethod: (sql) => file.prepare(sql),
+    memoMethod: (text) => file.prepare(text),
   });
   const config = {
-    database: { prepare: (sql: string) => statements.memo(sql), close: () => file.close() },
+    database: { prepare: (text: string) => statements.memo(text), close: () => file.close() },
   };
   const dialect = new SqliteDialect(config);
   dialect.createDriver = () => new Driver(config, file);
@@ -73,4 +76,18 @@ export async function openSqlite(path: string): Promise<Database> {
 
   const db = new Kysely<Tables>({ dialect });
   return { db, transaction: (work) => db.transaction().execute(work) };
+}
+
+/**
+ * Empties the write-ahead log, which holds old copies of deleted rows. While a backup is reading it
+ * leaves that to the next call: waiting would stall every request.
+ */
+export function emptyLog(db: Db): Promise<void> {
+  return db.connection().execute(async (connection) => {
+    const waitFor = (ms: number) => sql`pragma busy_timeout = ${sql.lit(ms)}`.execute(connection);
+    await waitFor(0);
+    await sql`pragma wal_checkpoint(truncate)`
+      .execute(connection)
+      .finally(() => waitFor(BUSY_TIMEOUT));
+  });
 }
