@@ -1,4 +1,5 @@
 import { chatApi, type Message } from '@puzzle-swap/domain/chat';
+import { HOUR } from '@puzzle-swap/domain/core';
 import { swapsApi } from '@puzzle-swap/domain/swaps';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useRef } from 'react';
@@ -13,6 +14,11 @@ import { UnsentMessage } from './UnsentMessage';
 import { useMessages } from './use-messages';
 
 type Line = Message | Queued<MessageWrite>;
+
+function followsSilence({ createdAt }: Message, previous: Line | undefined): boolean {
+  const since = previous && 'seq' in previous ? Date.parse(previous.createdAt) : 0;
+  return Date.parse(createdAt) - since > HOUR;
+}
 
 function useMarkRead(swapId: string, seq: number | undefined): void {
   const { mutate } = useApiMutation(chatApi.markRead, {
@@ -54,9 +60,13 @@ export function MessageList({ swapId, textOf }: MessageListProps) {
       onEndReached={loadOlder}
       style={styles.list}
       contentContainerStyle={styles.content}
-      renderItem={({ item: line }) =>
+      renderItem={({ item: line, index }) =>
         'seq' in line ? (
-          <MessageBubble message={line} text={textOf(line)} />
+          <MessageBubble
+            message={line}
+            text={textOf(line)}
+            isStamped={followsSilence(line, lines[index + 1])}
+          />
         ) : (
           <UnsentMessage write={line} isLast={line.id === lastWaiting} />
         )

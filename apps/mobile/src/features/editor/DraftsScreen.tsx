@@ -40,7 +40,7 @@ function Step({ draft, position, status, onNext }: StepProps) {
   const footer = (
     <>
       <FormProblem form={form} />
-      <Row wrap>
+      <Row align="stretch">
         <Button
           kind="soft"
           label={t('editor.skip')}
@@ -56,7 +56,7 @@ function Step({ draft, position, status, onNext }: StepProps) {
         <Text variant="label" tone="brand">
           {position}
         </Text>
-        <Text variant="title">{draft.title}</Text>
+        <Text variant="heading">{draft.title}</Text>
         <Text tone="muted">
           {[...kindOf(t, draft), draft.brand, draft.setNumber].filter(Boolean).join(' · ')}
         </Text>
@@ -122,4 +122,4 @@ export function DraftsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ next: { flexGrow: 1, maxWidth: '100%' } });
+const styles = StyleSheet.create({ next: { flex: 1 } });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useContactWarning } from '@/features/chat/use-contact-warning';
 import { categoryOptions } from '@/features/items/labels';
 import { Button } from '@/ui/Button';
@@ -32,26 +32,34 @@ export function ItemForm({ title, form, dirty, onSaveChoice, children }: ItemFor
     contact.guard(form.values.description, form.submit);
   }
 
+  // With large text two buttons would take a third of the screen, so one goes to the form's end.
+  const hasLargeText = useWindowDimensions().fontScale > 1.3;
+  const addAnother = onSaveChoice && (
+    <Button
+      kind="soft"
+      label={t('editor.saveAndAdd')}
+      style={!hasLargeText && styles.button}
+      onPress={() => save(true)}
+    />
+  );
   const footer = (
     <>
       <FormProblem form={form} />
       <Row wrap>
-        {onSaveChoice && (
-          <Button
-            kind="soft"
-            label={t('editor.saveAndAdd')}
-            style={styles.button}
-            onPress={() => save(true)}
-          />
-        )}
+        {!hasLargeText && addAnother}
         <Button label={t('common.save')} style={styles.button} onPress={() => save(false)} />
       </Row>
     </>
   );
   return (
-    <Screen title={title} actions={<ScanButton form={form} />} footer={footer} dirty={dirty}>
+    <Screen title={title} footer={footer} dirty={dirty}>
       <PhotosField form={form} />
-      <TextField {...form.text('title')} label={t('editor.title')} />
+      <TextField
+        {...form.text('title')}
+        label={t('editor.title')}
+        hint={t('editor.titleHint')}
+        trailing={<ScanButton form={form} />}
+      />
       <SingleChoice
         {...form.control('category')}
         label={t('items.category')}
@@ -67,6 +75,7 @@ export function ItemForm({ title, form, dirty, onSaveChoice, children }: ItemFor
       />
       <StatusField form={form} />
       <DetailFields form={form} />
+      {hasLargeText && addAnother}
       {children}
       {contact.dialog}
     </Screen>

@@ -3,7 +3,7 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScanSheet } from '@/features/imports/ScanSheet';
-import { Button } from '@/ui/Button';
+import { IconButton } from '@/ui/Button';
 import { type Draft, valuesOf } from './draft';
 import type { ItemFormState } from './use-item-form';
 
@@ -19,10 +19,9 @@ export function ScanButton({ form }: { form: ItemFormState }) {
 
   return (
     <>
-      <Button
-        pill
-        kind="soft"
+      <IconButton
         icon={ScanBarcode}
+        tone="brand"
         label={t('editor.scan')}
         onPress={() => setScanning(true)}
       />

@@ -6,14 +6,13 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { ExportButton } from '@/features/imports/ExportButton';
 import { useApiQuery } from '@/platform/queries';
 import { Button, IconButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { MenuRow } from '@/ui/MenuRow';
 import { Sheet } from '@/ui/Sheet';
-import { space } from '@/ui/theme';
+import { makeStyles, space } from '@/ui/theme';
 
 export function BoxActions({ isEmpty, onSelect }: { isEmpty: boolean; onSelect(): void }) {
   const { t } = useTranslation();
@@ -55,6 +54,7 @@ export function BoxActions({ isEmpty, onSelect }: { isEmpty: boolean; onSelect()
 
 export function DraftsNotice() {
   const { t } = useTranslation();
+  const styles = useStyles();
   const count = useApiQuery(itemsApi.drafts, { query: {} }).data?.total;
   if (!count) return null;
   return (
@@ -69,4 +69,6 @@ export function DraftsNotice() {
   );
 }
 
-const styles = StyleSheet.create({ notice: { marginTop: space.sm } });
+const useStyles = makeStyles((colors) => ({
+  notice: { marginTop: space.sm, backgroundColor: colors.brandSoft, borderColor: colors.brandSoft },
+}));

@@ -1,9 +1,12 @@
 import { SCOPES, type TableFilters } from '@puzzle-swap/domain/items';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/ui/Button';
 import { SingleChoice } from '@/ui/Choices';
 import { ErrorText } from '@/ui/Field';
+import { Row } from '@/ui/Layout';
 import { Sheet } from '@/ui/Sheet';
+import { space } from '@/ui/theme';
 import { FilterFields, useFilterForm } from './FilterFields';
 
 interface FilterSheetProps {
@@ -24,8 +27,15 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps) {
   const footer = (
     <>
       <ErrorText>{form.hasFieldErrors ? t('common.errors.invalid_input') : undefined}</ErrorText>
-      <Button label={t('items.apply')} onPress={form.submit} />
-      <Button kind="plain" label={t('items.clear')} onPress={() => apply(cleared)} />
+      <Row wrap style={styles.buttons}>
+        <Button
+          kind="soft"
+          label={t('items.clear')}
+          style={styles.button}
+          onPress={() => apply(cleared)}
+        />
+        <Button label={t('items.apply')} style={styles.button} onPress={form.submit} />
+      </Row>
     </>
   );
   return (
@@ -39,3 +49,8 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { paddingTop: space.sm },
+  button: { flexGrow: 1, maxWidth: '100%' },
+});

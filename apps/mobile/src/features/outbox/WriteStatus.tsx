@@ -2,6 +2,7 @@ import type { ErrorReply } from '@puzzle-swap/domain/core';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFieldErrorText } from '@/i18n/errors';
 import { type Queued, useOutbox, type WriteKind } from '@/platform/outbox';
 import { useIsOnline } from '@/platform/queries';
@@ -11,6 +12,7 @@ import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/Layout';
 import { ConfirmDiscard } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
 
 export function Waiting({ online, offline }: { online: string; offline: string }) {
   return (
@@ -40,16 +42,18 @@ export function Refused<Input, Result>(props: RefusedProps<Input, Result>) {
   return (
     <Column gap="sm" align={align}>
       <ErrorText>{textOf(refusal)}</ErrorText>
-      <Row wrap justify={align}>
-        <Button pill kind="soft" label={t('common.edit')} onPress={onEdit} />
+      <Row wrap gap="xs" justify={align}>
+        <Button pill style={styles.button} kind="soft" label={t('common.edit')} onPress={onEdit} />
         <Button
           pill
+          style={styles.button}
           kind="soft"
           label={t('common.retry')}
           onPress={() => outbox.retry(kind, write)}
         />
         <Button
           pill
+          style={styles.button}
           kind="danger"
           label={t('outbox.discard')}
           onPress={() => setDiscarding(true)}
@@ -64,3 +68,5 @@ export function Refused<Input, Result>(props: RefusedProps<Input, Result>) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: space.md } });

@@ -1,7 +1,6 @@
 import { type Swap, swapsApi } from '@puzzle-swap/domain/swaps';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { Composer } from '@/features/chat/Composer';
 import { MessageList } from '@/features/chat/MessageList';
 import { MemberRow } from '@/features/members/MemberRow';
@@ -10,8 +9,7 @@ import { useApiQuery } from '@/platform/queries';
 import { Screen } from '@/ui/Screen';
 import { Unloaded } from '@/ui/States';
 import { Text } from '@/ui/Text';
-import { space } from '@/ui/theme';
-import { SwapSummary } from './SwapSummary';
+import { FoldingSummary } from './FoldingSummary';
 import { messageText } from './sentences';
 
 function Thread({ swap }: { swap: Swap }) {
@@ -31,9 +29,7 @@ function Thread({ swap }: { swap: Swap }) {
       actions={<SafetyMenu member={swap.partner} about={{ type: 'swap', id }} />}
       footer={footer}
     >
-      <ScrollView style={styles.summary} contentContainerStyle={styles.padded}>
-        <SwapSummary swap={swap} />
-      </ScrollView>
+      <FoldingSummary swap={swap} />
       <MessageList swapId={id} textOf={(message) => messageText(t, message, swap)} />
     </Screen>
   );
@@ -49,9 +45,3 @@ export function ThreadScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  // It gives way to the chat on a small screen, or when the keyboard is up.
-  summary: { flexGrow: 0, flexShrink: 0, maxHeight: '60%' },
-  padded: { paddingHorizontal: space.lg, paddingVertical: space.xs },
-});

@@ -98,6 +98,7 @@ export const items = {
     skipped_one: '{{count}} is unchanged: it is a draft, or part of a swap.',
     skipped_other: '{{count, number}} are unchanged: they are drafts, or part of a swap.',
   },
+  restWhenOnline: 'The rest will load when you are back online.',
   errors: {
     item_frozen: 'This item is part of a swap and cannot be changed.',
     item_hidden: 'A moderator has hidden this item.',

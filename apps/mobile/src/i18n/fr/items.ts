@@ -38,8 +38,8 @@ export const items: typeof english = {
     swapped: 'Échangé',
     hidden: 'Masqué',
   },
-  pieces_one: '{{count}} pièce',
-  pieces_other: '{{count, number}} pièces',
+  pieces_one: '{{count}} pièce',
+  pieces_other: '{{count, number}} pièces',
   far: 'loin',
   within: '{{band}} km',
   with: 'Avec {{name}}',
@@ -101,6 +101,7 @@ export const items: typeof english = {
     skipped_other:
       '{{count, number}} restent inchangés : ce sont des brouillons, ou ils font partie d’un échange.',
   },
+  restWhenOnline: 'La suite se chargera au retour de la connexion.',
   errors: {
     item_frozen: 'Cet article fait partie d’un échange et ne peut pas être modifié.',
     item_hidden: 'La modération a masqué cet article.',
