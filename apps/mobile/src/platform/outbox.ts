@@ -11,10 +11,10 @@ import {
   type MutationOptions,
   type MutationState,
   type QueryClient,
-  useMutationState,
+  replaceEqualDeep,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import { useStorage } from './account';
 import { invalidate } from './queries';
 import { randomId } from './random-id';
@@ -176,13 +176,22 @@ export function useOutbox() {
   return useMemo(() => createOutbox(client, storage), [client, storage]);
 }
 
-/** The writes of this kind that wait or were refused, oldest first. */
-export function useQueued<Input, Result>(kind: WriteKind<Input, Result>): Queued<Input>[] {
-  return useMutationState({
-    filters: { mutationKey: [OUTBOX, kind.name], predicate: ({ state }) => !!state.variables },
-    select: ({ state: { variables, error } }) => ({
-      ...(variables as Queued<Input>),
-      refusal: error ? asRefusal(error) : undefined,
-    }),
-  });
+/**
+ * The writes of this kind that wait or were refused, oldest first. Not `useMutationState`, which
+ * tells React after a timer: a frame too late for a message that has just been sent.
+ */
+export function useQueued<Input, Result>({ name }: WriteKind<Input, Result>): Queued<Input>[] {
+  const cache = useQueryClient().getMutationCache();
+  const read = useMemo(() => {
+    let writes: Queued<Input>[] = [];
+    return () => {
+      const now = cache.findAll({ mutationKey: [OUTBOX, name] }).flatMap(({ state }) => {
+        const refusal = state.error ? asRefusal(state.error) : undefined;
+        return state.variables ? [{ ...(state.variables as Queued<Input>), refusal }] : [];
+      });
+      writes = replaceEqualDeep(writes, now);
+      return writes;
+    };
+  }, [cache, name]);
+  return useSyncExternalStore(cache.subscribe, read);
 }

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { Unloaded } from './States';
 
 interface PagedListProps<Row> extends FlashListProps<Row> {
@@ -10,20 +10,41 @@ interface PagedListProps<Row> extends FlashListProps<Row> {
   topic?: string;
 }
 
+const ROWS_PER_FRAME = 2;
+const FRAMES_TO_FILL = 9;
+
+/**
+ * FlashList lays out its whole first screen in one go, which freezes a slow phone. This hands it the
+ * first rows a few at a time, and then the rest.
+ */
+function useGradually<Row>(rows: readonly Row[] | null | undefined, columns = 1) {
+  const [frames, setFrames] = useState(0);
+  const limit = frames < FRAMES_TO_FILL ? frames * Math.max(ROWS_PER_FRAME, columns) : Infinity;
+  const isFilling = (rows?.length ?? 0) > limit;
+  useEffect(() => {
+    if (!isFilling) return;
+    const frame = requestAnimationFrame(() => setFrames(frames + 1));
+    return () => cancelAnimationFrame(frame);
+  }, [isFilling, frames]);
+  const shown = useMemo(() => (isFilling ? rows?.slice(0, limit) : rows), [rows, isFilling, limit]);
+  return { shown, isFilling };
+}
+
 /** A list that loads on as it is scrolled, refreshes when pulled, and has every in-between state. */
 export function PagedList<Row>({ query, empty, topic, data, ...props }: PagedListProps<Row>) {
   const list = useRef<FlashListRef<Row>>(null);
   const [pulled, setPulled] = useState(false);
   /** How many rows there were when the end was last reached. */
   const [wantedPast, setWantedPast] = useState<number>();
-  const { hasNextPage, fetchStatus, isError, fetchNextPage } = query;
+  const { hasNextPage, fetchStatus, error, isPaused, fetchNextPage } = query;
   const length = data?.length ?? 0;
+  const { shown, isFilling } = useGradually(data, props.numColumns);
 
   // The end may be reached while a refresh is running, so the wish is kept until it can be met.
   useEffect(() => {
-    if (wantedPast !== length || !hasNextPage || fetchStatus !== 'idle' || isError) return;
+    if (wantedPast !== length || !hasNextPage || fetchStatus !== 'idle' || error) return;
     void fetchNextPage();
-  }, [wantedPast, length, hasNextPage, fetchStatus, isError, fetchNextPage]);
+  }, [wantedPast, length, hasNextPage, fetchStatus, error, fetchNextPage]);
 
   useEffect(() => {
     if (topic === undefined) return;
@@ -37,20 +58,22 @@ export function PagedList<Row>({ query, empty, topic, data, ...props }: PagedLis
   }
 
   // The last search's rows stand in while the next loads, but must not pass for its answer.
-  const isUnloaded = !query.data || (query.isPlaceholderData && query.isPaused);
+  const isUnloaded = !query.data || (query.isPlaceholderData && isPaused);
   return (
     <FlashList
       ref={list}
-      data={isUnloaded && query.isPlaceholderData ? undefined : data}
+      data={isUnloaded && query.isPlaceholderData ? undefined : shown}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={() => setWantedPast(length)}
+      onEndReached={() => isFilling || setWantedPast(length)}
       onEndReachedThreshold={1}
       onRefresh={refresh}
-      refreshing={pulled && !query.isPaused}
-      ListEmptyComponent={isUnloaded ? <Unloaded query={query} /> : empty}
+      refreshing={pulled && !isPaused}
+      ListEmptyComponent={isFilling ? null : isUnloaded ? <Unloaded query={query} /> : empty}
       ListFooterComponent={
-        hasNextPage ? <Unloaded query={{ ...query, refetch: fetchNextPage }} /> : null
+        hasNextPage && !isFilling ? (
+          <Unloaded query={{ error, isPaused, refetch: fetchNextPage }} />
+        ) : null
       }
       {...props}
     />

@@ -4,7 +4,7 @@ import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
-import { useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useQueued } from '@/platform/outbox';
@@ -14,44 +14,38 @@ import { PagedList } from '@/ui/PagedList';
 import { Screen } from '@/ui/Screen';
 import { Empty } from '@/ui/States';
 import { Text } from '@/ui/Text';
-import { radius, space } from '@/ui/theme';
+import { radius, space, useColors } from '@/ui/theme';
 import { BoxActions, DraftsNotice } from './BoxActions';
-import { BoxRow, SelectableRow, UnsavedRow } from './BoxRow';
+import { BoxLineView } from './BoxLineView';
 import { type BoxLine, boxLines } from './box-lines';
 import { SearchField } from './SearchField';
 import { SelectionBar } from './SelectionBar';
-import { saveItem, withPendingEdits } from './save-item';
+import { saveItem } from './save-item';
 import { useBox } from './use-box';
 import { useSelection } from './use-selection';
 
-export function BoxScreen() {
+function Box() {
   const { t } = useTranslation();
   const [q, setSearch] = useState('');
   const { query, items, counts, total } = useBox(q);
   const writes = useQueued(saveItem);
-  const inSwaps = useApiQuery(swapsApi.openItems, {}).data?.items ?? [];
+  const inSwaps = useApiQuery(swapsApi.openItems, {}).data?.items;
   const selection = useSelection(query, items);
-  const { selected } = selection;
+  const { selected, toggle } = selection;
   const lines = useMemo(() => boxLines(items, counts, writes), [items, counts, writes]);
 
-  function renderLine(line: BoxLine) {
-    if (line.type === 'unsaved') return <UnsavedRow write={line.write} />;
-    if (line.type === 'heading') {
-      const parts = [t(`items.groups.${line.id}`), line.count && t('items.count', line)];
-      return (
-        <Text variant="heading" style={styles.line}>
-          {parts.filter(Boolean).join(' · ')}
-        </Text>
-      );
-    }
-    const item = withPendingEdits(line.item, writes);
-    const toggle = () => selection.toggle(item.id);
-    if (selected) {
-      return <SelectableRow item={item} checked={selected.has(item.id)} onPress={toggle} />;
-    }
-    const swaps = inSwaps.filter(({ itemId }) => itemId === item.id);
-    return <BoxRow item={item} swaps={swaps} onLongPress={toggle} />;
-  }
+  const renderItem = useCallback(
+    ({ item: line }: { item: BoxLine }) => (
+      <BoxLineView
+        line={line}
+        writes={writes}
+        inSwaps={inSwaps}
+        checked={selected?.has(line.id)}
+        onToggle={toggle}
+      />
+    ),
+    [writes, inSwaps, selected, toggle],
+  );
 
   const actions = selected ? (
     <>
@@ -70,7 +64,7 @@ export function BoxScreen() {
   const footer = selected && (
     <SelectionBar
       ids={[...selected]}
-      areRequested={inSwaps.some(({ itemId }) => selected.has(itemId))}
+      areRequested={inSwaps?.some(({ itemId }) => selected.has(itemId)) ?? false}
       onDone={selection.stop}
     />
   );
@@ -103,7 +97,7 @@ export function BoxScreen() {
             <Empty icon={Package} message={t('items.boxEmpty')} />
           )
         }
-        renderItem={({ item }) => <View style={styles.line}>{renderLine(item)}</View>}
+        renderItem={renderItem}
       />
       {!selected && (
         <IconButton
@@ -119,10 +113,18 @@ export function BoxScreen() {
   );
 }
 
+/** Drawn in slices after the tap on its tab, rather than in one go during it. */
+export function BoxScreen() {
+  return useDeferredValue(true, false) ? <Box /> : <Paper />;
+}
+
+function Paper() {
+  return <View style={{ flex: 1, backgroundColor: useColors().paper }} />;
+}
+
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.lg, paddingBottom: space.xs },
   list: { paddingHorizontal: space.lg, paddingBottom: 88 },
-  line: { paddingTop: space.sm },
   add: {
     position: 'absolute',
     right: space.lg,

@@ -1,6 +1,6 @@
 import type { Item } from '@puzzle-swap/domain/items';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 /** Picks items of a paged list. `selected` is undefined until the picking starts. */
 export function useSelection(query: UseInfiniteQueryResult<unknown>, items: Item[]) {
@@ -16,16 +16,20 @@ export function useSelection(query: UseInfiniteQueryResult<unknown>, items: Item
     setSelectingAll(false);
   }, [isSelectingAll, isFetching, hasNextPage, isPaused, isError, fetchNextPage, items]);
 
+  const toggle = useCallback((id: string) => {
+    setSelected((before) => {
+      const next = new Set(before);
+      if (!next.delete(id)) next.add(id);
+      return next;
+    });
+  }, []);
+
   return {
     selected,
     isSelectingAll,
     start: () => setSelected(new Set()),
     selectAll: () => setSelectingAll(true),
-    toggle(id: string) {
-      const next = new Set(selected);
-      if (!next.delete(id)) next.add(id);
-      setSelected(next);
-    },
+    toggle,
     stop() {
       setSelectingAll(false);
       setSelected(undefined);
