@@ -2,8 +2,8 @@ import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import { ApiError, SECOND } from '@puzzle-swap/domain/core';
 import type { Outcome, Tasks } from '../worker.ts';
+import { WORKER_FILE } from './paths.ts';
 
-const WORKER_FILE = new URL('../worker.ts', import.meta.url);
 const TIME_LIMIT = 60 * SECOND;
 const HEAP_LIMIT_MB = 256;
 const OVER_LIMIT = ['ABORT_ERR', 'ERR_WORKER_OUT_OF_MEMORY'];
