@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 import { authApi } from '@puzzle-swap/domain/auth';
 import { membersApi } from '@puzzle-swap/domain/members';
 import { expect } from 'vitest';
+import { communityWithMail } from '../testing/mailing.ts';
 import { PASSWORD } from '../testing/member.ts';
 import { communityWith, refusal, test } from '../testing/test.ts';
 
@@ -57,4 +58,17 @@ test('an invitation admits as many people as it was made for', async () => {
     'fulfilled',
     'rejected',
   ]);
+});
+
+test('an address that awaits confirming is not made a moderator, and running jobs does not waive it', async () => {
+  const { community } = await communityWithMail();
+  const member = await community.join();
+  await run(community, 'jobs');
+  await expect(run(community, 'moderator', 'add', member.email)).rejects.toThrow(
+    'must be confirmed first',
+  );
+  expect(await member.call(membersApi.me)).toMatchObject({
+    mustConfirmEmail: true,
+    isModerator: false,
+  });
 });

@@ -20,7 +20,7 @@ async function memberAt({ db }: Write, address: string) {
   const email = emailSchema.safeParse(address).data ?? '';
   const member = await holderOf(db, email);
   if (!member) throw new HostError(`No member has the address ${address}.`);
-  return { id: member.id, email };
+  return { ...member, email };
 }
 
 function count(value: string): number {
@@ -37,7 +37,12 @@ export function addMemberCommands(program: Command): void {
     .argument('<email>')
     .action((change: 'add' | 'remove', address: string) =>
       printResult(async (write) => {
-        const { id, email } = await memberAt(write, address);
+        const { id, email, emailState } = await memberAt(write, address);
+        if (change === 'add' && emailState === 'awaited') {
+          throw new HostError(
+            `${email} must be confirmed first: anyone could have signed up with it.`,
+          );
+        }
         await write.db
           .updateTable('users')
           .set({ isModerator: flag(change === 'add') })

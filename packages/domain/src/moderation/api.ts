@@ -68,6 +68,7 @@ const reasonSchema = text({ min: 3, max: 500, multiline: true });
 export const moderationErrors = defineErrors({
   already_reported: [409, 'You have already reported this.'],
   already_decided: [409, 'This has already been dealt with.'],
+  complaint_first: [409, "Decide first on the member's report about this circle."],
   cannot_undo: [409, 'This decision cannot be undone.'],
 });
 

@@ -119,6 +119,10 @@ function CodeScreen({ purpose }: { purpose: Purpose }) {
           label={t('auth.newCode')}
           onPress={() => setProgress({ email, sent: false })}
         />
+        <Text variant="small" tone="muted">
+          {t('auth.noCode')}
+        </Text>
+        <HostContact />
       </>
     );
   }

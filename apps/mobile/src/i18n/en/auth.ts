@@ -53,6 +53,8 @@ export const auth = {
   whyConfirm:
     'Confirm your address to get notices by mail, and a way back in if you forget your password.',
   whyConfirmFirst: 'Confirm your address before you list or request items.',
+  noCode:
+    'No code? If you never confirmed your e-mail address, ask the host for a link to choose a new password.',
   errors: {
     email_taken: 'An account already uses this address.',
     wrong_credentials: 'The address or the password is wrong. Try again.',

@@ -92,5 +92,6 @@ export const moderation = {
     already_reported: 'You have already reported this.',
     already_decided: 'This has already been dealt with.',
     cannot_undo: 'This decision cannot be undone.',
+    complaint_first: 'Decide first on the member’s report about this circle.',
   },
 };

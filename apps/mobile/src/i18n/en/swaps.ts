@@ -105,7 +105,7 @@ export const swaps = {
     stale_version: 'The swap has just changed. Check it and try again.',
     action_not_allowed: 'This is no longer possible for this swap.',
     you_are_away: 'Turn off away mode first, from your profile.',
-    partner_away: 'This member is away at the moment. Try again when they are back.',
+    partner_away: 'A member of this swap is away at the moment. Try again when they are back.',
   },
   ownEvents: {
     requested: 'You requested “{{title}}”',

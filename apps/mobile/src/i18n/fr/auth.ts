@@ -56,6 +56,8 @@ export const auth: typeof english = {
   whyConfirm:
     'Confirmez votre adresse pour recevoir des avis par e-mail et pouvoir retrouver votre compte en cas d’oubli du mot de passe.',
   whyConfirmFirst: 'Confirmez votre adresse avant de proposer ou de demander des articles.',
+  noCode:
+    'Pas de code ? Si vous n’avez jamais confirmé votre adresse e-mail, demandez à l’hébergeur un lien pour choisir un nouveau mot de passe.',
   errors: {
     email_taken: 'Un compte utilise déjà cette adresse.',
     wrong_credentials: 'L’adresse ou le mot de passe est incorrect. Réessayez.',

@@ -94,5 +94,6 @@ export const moderation: typeof english = {
     already_reported: 'Vous avez déjà fait ce signalement.',
     already_decided: 'Ceci a déjà été traité.',
     cannot_undo: 'Il n’est pas possible de revenir sur cette décision.',
+    complaint_first: 'Traitez d’abord le signalement du membre au sujet de cette ronde.',
   },
 };

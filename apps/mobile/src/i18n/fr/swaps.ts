@@ -108,7 +108,7 @@ export const swaps: typeof english = {
     stale_version: 'L’échange vient de changer. Vérifiez-le et réessayez.',
     action_not_allowed: 'Ce n’est plus possible pour cet échange.',
     you_are_away: 'Désactivez d’abord le mode absence, depuis votre profil.',
-    partner_away: 'Ce membre est absent pour le moment. Réessayez à son retour.',
+    partner_away: 'Un membre de cet échange est absent pour le moment. Réessayez à son retour.',
   },
   ownEvents: {
     requested: 'Vous avez demandé « {{title}} »',

@@ -6,7 +6,6 @@ import { createIndex, createTable, FLAG, INTEGER, TEXT, TIME, USER } from './sch
 async function addMail(db: Kysely<unknown>): Promise<void> {
   await addColumns(db, 'users', { emailState: "text not null default 'unconfirmed'" });
   await createIndex(db, 'users', 'moderators', ['id'], { where: '"isModerator" = 1' });
-  await createIndex(db, 'users', 'awaited', ['emailState'], { where: `"emailState" = 'awaited'` });
   await createIndex(db, 'refreshTokens', 'expiry', ['expiresAt']);
 
   await createTable(db, 'codes', ['id'], {
@@ -26,7 +25,7 @@ async function addMail(db: Kysely<unknown>): Promise<void> {
     usesLeft: INTEGER,
     expiresAt: TIME,
   });
-  await createTable(db, 'barredAddresses', ['hash'], { hash: TEXT, expiresAt: TIME });
+  await createTable(db, 'barredAddresses', ['hash'], { hash: TEXT, userId: USER, expiresAt: TIME });
 
   await createTable(db, 'notificationSettings', ['userId'], {
     userId: USER,

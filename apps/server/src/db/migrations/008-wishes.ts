@@ -56,4 +56,5 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     userId: USER,
     agreed: FLAG,
   });
+  await createIndex(db, 'circleMembers', 'user', ['userId']);
 }

@@ -65,5 +65,5 @@ export interface MemberTables {
   };
   invitations: { hash: string; usesLeft: number; expiresAt: Time };
   /** Keyed hashes of the addresses of members who left while suspended. */
-  barredAddresses: { hash: string; expiresAt: Time };
+  barredAddresses: { hash: string; userId: string; expiresAt: Time };
 }

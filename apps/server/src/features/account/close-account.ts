@@ -2,6 +2,7 @@ import { accountErrors } from '@puzzle-swap/domain/account';
 import { sql } from 'kysely';
 import type { Write } from '../../kernel/context.ts';
 import type { Job } from '../../kernel/feature.ts';
+import { isClaimable } from '../auth/accounts.ts';
 import { barAddress } from '../auth/admission.ts';
 import { endSessions } from '../auth/sessions.ts';
 import { memberPresenceChanged } from '../members/events.ts';
@@ -16,7 +17,8 @@ export async function closeAccount(write: Write, member: User): Promise<void> {
   const open = await openSwapsOf(write, memberId);
   if (open.some((swap) => swap.state !== 'pending')) throw accountErrors.swap_underway();
 
-  if (member.status === 'suspended' && member.email) await barAddress(write, member.email);
+  if (member.status === 'suspended' && member.email && !isClaimable(member))
+    await barAddress(write, memberId, member.email);
   await db.deleteFrom('codes').where('userId', '=', memberId).execute();
   await db
     .updateTable('users')
@@ -52,5 +54,7 @@ export const closeUnreachableAccounts: Job = (context) =>
       .where('status', '<>', 'deleting')
       .where((eb) => eb.not(eb.exists(signedIn.where(sql.ref('userId'), '=', eb.ref('users.id')))))
       .execute();
-    for (const member of members) await closeAccount(write, member);
+    for (const member of members) {
+      if ((await openSwapsOf(write, member.id)).length === 0) await closeAccount(write, member);
+    }
   });

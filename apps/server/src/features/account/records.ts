@@ -59,7 +59,7 @@ async function swapRecords(db: Db, memberId: string) {
     .execute();
   const messages = await db
     .selectFrom('messages')
-    .select(['swapId', 'senderId', 'kind', 'body', 'photoId', 'createdAt'])
+    .select(['swapId', 'senderId', 'kind', 'body', 'valuesJson', 'photoId', 'createdAt'])
     .where('swapId', 'in', ids)
     .where((eb) => eb('removed', '=', 0).or('senderId', '=', memberId))
     .orderBy('seq')
@@ -118,6 +118,21 @@ export async function recordsOf({ db }: Read, id: string) {
         createdAt: wish.createdAt,
       }),
     ),
+    imports: await db
+      .selectFrom('imports')
+      .select(['fileName', 'state', 'itemCount', 'wishCount', 'createdAt'])
+      .where('ownerId', '=', id)
+      .execute(),
+    circles: await db
+      .selectFrom('circleMembers')
+      .select(['circleId', 'agreed'])
+      .where('userId', '=', id)
+      .execute(),
+    'dismissed-matches': await db
+      .selectFrom('dismissedMatches')
+      .select(['matchId', 'createdAt'])
+      .where('userId', '=', id)
+      .execute(),
     settings: await settingsOf(db, id),
     'sign-ins': await db
       .selectFrom('sessions')

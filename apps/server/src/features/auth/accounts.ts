@@ -26,12 +26,16 @@ export async function passwordHashOf(db: Db, userId: string): Promise<string | u
 
 /** An address that was typed at sign-up and never confirmed still belongs to whoever reads its mail. */
 export function isClaimable(holder: User): boolean {
-  return holder.emailState === 'awaited' && holder.status === 'active';
+  return holder.emailState === 'awaited';
 }
 
 /** The holder keeps their account and their sign-ins, and can give another address. */
 export async function releaseAddress(write: Write, holder: User): Promise<void> {
-  await write.db.updateTable('users').set({ email: null }).where('id', '=', holder.id).execute();
+  await write.db
+    .updateTable('users')
+    .set({ email: null, isModerator: 0 })
+    .where('id', '=', holder.id)
+    .execute();
   await revokeCodes(write, holder.id);
 }
 

@@ -5,13 +5,21 @@ import { randomText } from '../../platform/ids.ts';
 
 const BARRED_FOR = 365 * DAY;
 
-export async function barAddress({ db, now, secret }: Write, email: string): Promise<void> {
+export async function barAddress(
+  { db, now, secret }: Write,
+  userId: string,
+  email: string,
+): Promise<void> {
   const expiresAt = now + BARRED_FOR;
   await db
     .insertInto('barredAddresses')
-    .values({ hash: secret.sign('barred', email), expiresAt })
-    .onConflict((conflict) => conflict.column('hash').doUpdateSet({ expiresAt }))
+    .values({ hash: secret.sign('barred', email), userId, expiresAt })
+    .onConflict((conflict) => conflict.column('hash').doUpdateSet({ userId, expiresAt }))
     .execute();
+}
+
+export async function liftBar({ db }: Write, userId: string): Promise<void> {
+  await db.deleteFrom('barredAddresses').where('userId', '=', userId).execute();
 }
 
 export async function assertNotBarred({ db, clock, secret }: Read, email: string): Promise<void> {

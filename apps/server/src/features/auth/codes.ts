@@ -20,7 +20,7 @@ export async function storeCode(
   write: Write,
   recipient: Recipient,
   code: string,
-  lifetime = LIFETIME,
+  { lifetime = LIFETIME, tries = TRIES } = {},
 ): Promise<void> {
   const { db, now, secret } = write;
   const { userId, purpose } = recipient;
@@ -36,7 +36,7 @@ export async function storeCode(
       ...recipient,
       id,
       hash: secret.sign('code', `${id} ${code}`),
-      triesLeft: TRIES,
+      triesLeft: tries,
       expiresAt: now + lifetime,
       createdAt: now,
     })

@@ -12,7 +12,8 @@ import { changeMail } from './mails.ts';
 import { hashPassword, isRightPassword } from './passwords.ts';
 import { endSessions, type SignIn, startSession } from './sessions.ts';
 
-const RESET_LINK_LIFETIME = 2 * DAY;
+/** Its code is too long to guess, so a stranger's wrong tries need not use it up. */
+const RESET_LINK = { lifetime: 2 * DAY, tries: 2 ** 30 };
 
 function warnOfChange(
   write: Write,
@@ -95,7 +96,7 @@ export async function createResetLink(
   email: string,
 ): Promise<string> {
   const code = randomText(32);
-  await storeCode(write, { userId, email, purpose: 'reset' }, code, RESET_LINK_LIFETIME);
+  await storeCode(write, { userId, email, purpose: 'reset' }, code, RESET_LINK);
   return publicUrl(write.config, `/app/reset-password?${new URLSearchParams({ email, code })}`);
 }
 

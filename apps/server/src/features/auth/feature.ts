@@ -16,7 +16,7 @@ import {
 } from './credentials.ts';
 import { deliverSession, presentedRefreshToken, setRefreshCookie } from './delivery.ts';
 import { endSessions, findRefreshToken, rotateSession } from './sessions.ts';
-import { forgetExpiredCredentials, waiveConfirmations } from './upkeep.ts';
+import { forgetExpiredCredentials } from './upkeep.ts';
 
 const GUESSES = { max: 30, per: MINUTE, shared: true } as const;
 const MAILINGS = { max: 30, per: HOUR, shared: true } as const;
@@ -118,5 +118,5 @@ export const auth: Feature = {
       },
     }),
   ],
-  jobs: { forgetExpiredCredentials, waiveConfirmations },
+  jobs: { forgetExpiredCredentials },
 };

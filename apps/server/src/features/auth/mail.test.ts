@@ -127,3 +127,18 @@ test('changing the password keeps this device signed in, and no other', async ({
     (await refusal(community.guest.call(authApi.refresh, { body: { refreshToken } }))).status,
   ).toBe(401);
 });
+
+test('suspending someone who never confirmed an address does not cost its owner', async () => {
+  const { community, codeFor, joinConfirmed } = await communityWithMail();
+  const [squatter, reporter, moderator] = [
+    await community.join(),
+    await joinConfirmed(),
+    await community.moderator(),
+  ];
+  const { email } = squatter;
+  await moderator.decide(await reporter.report('user', squatter), 'suspend_user');
+  await askForCode(community, email);
+  expect((await signIn(community, { email, code: await codeFor(email) })).user.status).toBe(
+    'active',
+  );
+});

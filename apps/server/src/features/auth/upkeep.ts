@@ -1,6 +1,5 @@
 import { HOUR } from '@puzzle-swap/domain/core';
 import type { Job } from '../../kernel/feature.ts';
-import { canSendMail } from '../../platform/mailer.ts';
 
 export const forgetExpiredCredentials: Job = (context) =>
   context.write(async ({ db, now }) => {
@@ -12,14 +11,3 @@ export const forgetExpiredCredentials: Job = (context) =>
         .execute();
     }
   });
-
-/** Members who could not confirm because mail was turned off keep their address if it comes back. */
-export const waiveConfirmations: Job = async (context) =>
-  canSendMail(context.config) ||
-  context.write(({ db }) =>
-    db
-      .updateTable('users')
-      .set({ emailState: 'unconfirmed' })
-      .where('emailState', '=', 'awaited')
-      .execute(),
-  );

@@ -1,19 +1,17 @@
 import type { CircleAction } from '@puzzle-swap/domain/circles';
 import { swapErrors } from '@puzzle-swap/domain/swaps';
 import type { Write } from '../../kernel/context.ts';
-import type { User } from '../members/queries.ts';
+import { getUser, type User } from '../members/queries.ts';
 import { memberChannel } from '../notifications/live.ts';
-import { linkedSwaps } from '../swaps/queries.ts';
+import { openSwaps } from '../swaps/queries.ts';
 import { loadTerms } from '../swaps/terms.ts';
 import { announceInEach } from '../swaps/thread.ts';
 import { acceptSwaps, type Closing, endSwap } from '../swaps/transitions.ts';
 import { circleView } from './views.ts';
 
-const openLegs = (write: Write, circleId: string) => linkedSwaps(write, { id: '', circleId });
-
 /** Releases everyone, with the explanation in each thread. */
 export async function callOff(write: Write, circleId: string, closing: Closing): Promise<void> {
-  const legs = await openLegs(write, circleId);
+  const legs = await openSwaps(write, { circleId });
   for (const leg of legs) await endSwap(write, leg, closing);
   await announceInEach(write, legs, closing.reason, { causedBy: closing.actorId });
 }
@@ -46,8 +44,11 @@ async function agree(write: Write, member: User, circleId: string): Promise<void
     .executeTakeFirst();
   if (awaited) return refreshScreens(write, circleId);
 
-  const legs = await openLegs(write, circleId);
-  for (const leg of legs) await loadTerms(db, leg.requesterId, leg);
+  const legs = await openSwaps(write, { circleId });
+  for (const leg of legs) {
+    if ((await getUser(db, leg.ownerId)).away) throw swapErrors.partner_away();
+    await loadTerms(db, leg.requesterId, leg);
+  }
   await acceptSwaps(write, legs);
   await announceInEach(write, legs, 'circle_accepted', { causedBy: member.id });
 }

@@ -185,3 +185,35 @@ test('a circle racing a direct swap for one item leaves one winner', { repeats: 
     ...Array(2).fill(circleWon ? 'in_swap' : 'swappable'),
   ]);
 });
+
+test("a circle's dispute is beyond its own moderator, and outlasts dismissing another leg", async ({
+  community,
+}) => {
+  const { members, given, received, view } = await scene(community, { agreed: true });
+  const moderator = await community.moderator();
+  await community.context.db
+    .updateTable('users')
+    .set({ isModerator: 1 })
+    .where('id', '=', members[0].id)
+    .execute();
+  await members[0].act(await given(members[0]), 'ship');
+  const complaint = await members[1].report('swap', await received(members[1]));
+  expect(await members[0].call(moderationApi.openCount)).toEqual({ open: 0 });
+
+  const automatic = (await moderator.call(moderationApi.queue)).items.find(
+    ({ reporter }) => !reporter,
+  );
+  expect((await refusal(moderator.decide(automatic, 'dismiss'))).code).toBe('complaint_first');
+  await moderator.decide(complaint, 'dismiss');
+  expect([(await view()).disputed, await moderator.call(moderationApi.openCount)]).toEqual([
+    false,
+    { open: 0 },
+  ]);
+});
+
+test('a shorter circle through the same items can be proposed too', async ({ community }) => {
+  const { members, items } = await scene(community, { size: 4 });
+  await members[0].wish(items[2]);
+  const itemIds = items.slice(0, 3).map((item) => item.id);
+  expect((await members[0].call(circlesApi.start, { body: { itemIds } })).legs).toHaveLength(3);
+});

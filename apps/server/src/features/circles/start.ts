@@ -50,7 +50,11 @@ export async function startCircle(write: Write, starter: User, itemIds: string[]
     await pendingSwapsWith(write, itemIds),
     (swap) => swap.circleId,
   )) {
-    if (circleId && swaps.length === itemIds.length) throw circleErrors.circle_exists();
+    const isProposed = ({ item, receiverId }: Leg) =>
+      swaps.some(
+        (swap) => swap.requesterId === receiverId && swap.requestedItemIds.includes(item.id),
+      );
+    if (circleId && legs.every(isProposed)) throw circleErrors.circle_exists();
   }
 
   const circleId = newId('ci');

@@ -18,7 +18,8 @@ export function memberCard(user: User): MemberCard {
   return {
     id: user.id,
     displayName: gone ? DELETED_USER_NAME : user.displayName,
-    avatarUrl: user.avatarId && !gone ? publicPhoto(user.avatarId).thumbUrl : null,
+    avatarUrl:
+      user.avatarId && user.status === 'active' ? publicPhoto(user.avatarId).thumbUrl : null,
     city: gone ? '' : user.city,
     status: user.status,
     ratingSum: user.ratingSum,

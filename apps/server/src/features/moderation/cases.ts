@@ -1,4 +1,4 @@
-import { errors, type Page, toTimestamp } from '@puzzle-swap/domain/core';
+import { type Page, toTimestamp } from '@puzzle-swap/domain/core';
 import {
   actionsOnReport,
   type Case,
@@ -10,25 +10,11 @@ import type { Db, Row } from '../../db/tables/index.ts';
 import type { Read } from '../../kernel/context.ts';
 import { loadUsers } from '../members/queries.ts';
 import { memberCard } from '../members/views.ts';
+import { getReport, reportsFor } from './access.ts';
 import { evidenceView } from './evidence.ts';
 import { canUndo } from './measures.ts';
 
 const EARLIER_SHOWN = 5;
-
-/** No moderator judges, or even sees, a case that they are a party to. */
-export function reportsFor(db: Db, moderatorId: string) {
-  return db
-    .selectFrom('reports')
-    .where('subjectId', '<>', moderatorId)
-    .where('partnerId', 'is distinct from', moderatorId);
-}
-
-export function getReport(db: Db, moderatorId: string, id: string): Promise<Row<'reports'>> {
-  return reportsFor(db, moderatorId)
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(() => errors.not_found());
-}
 
 export function reportView(report: Row<'reports'>): Report {
   const { id, reporterId, targetType, targetId, reason, note, state } = report;
@@ -64,7 +50,11 @@ export async function isDisputed(db: Db, targetId: string): Promise<boolean> {
   return Boolean(swap?.disputedAt);
 }
 
-export async function caseView(read: Read, report: Row<'reports'>): Promise<Case> {
+export async function caseView(
+  read: Read,
+  moderatorId: string,
+  report: Row<'reports'>,
+): Promise<Case> {
   const { db } = read;
   const { id, subjectId, partnerId, reporterId, evidenceJson } = report;
   const decisions = await db
@@ -73,8 +63,7 @@ export async function caseView(read: Read, report: Row<'reports'>): Promise<Case
     .where('reportId', '=', id)
     .orderBy('createdAt')
     .execute();
-  const earlier = await db
-    .selectFrom('reports')
+  const earlier = await reportsFor(db, moderatorId)
     .selectAll()
     .where('subjectId', '=', subjectId)
     .where('createdAt', '<', report.createdAt)
@@ -115,6 +104,10 @@ export async function caseView(read: Read, report: Row<'reports'>): Promise<Case
   };
 }
 
+export async function caseById(read: Read, moderatorId: string, id: string): Promise<Case> {
+  return caseView(read, moderatorId, await getReport(read.db, moderatorId, id));
+}
+
 export async function queuePage(
   read: Read,
   moderatorId: string,
@@ -127,7 +120,10 @@ export async function queuePage(
     await newestFirst(reports, ['createdAt', 'id'], cursor).execute(),
     (row) => [row.createdAt, row.id],
   );
-  return { items: await Promise.all(items.map((report) => caseView(read, report))), nextCursor };
+  return {
+    items: await Promise.all(items.map((report) => caseView(read, moderatorId, report))),
+    nextCursor,
+  };
 }
 
 export async function sanctionPage(

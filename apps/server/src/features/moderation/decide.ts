@@ -6,8 +6,10 @@ import type { Write } from '../../kernel/context.ts';
 import { newId } from '../../platform/ids.ts';
 import { getUser } from '../members/queries.ts';
 import { notify } from '../notifications/notifier.ts';
-import { caseView, getReport, isDisputed } from './cases.ts';
+import { getReport } from './access.ts';
+import { caseView, isDisputed } from './cases.ts';
 import { canUndo, MEASURES } from './measures.ts';
+import { queueDispute } from './reports.ts';
 
 type Request = ParsedInput<typeof moderationApi.decide>['body'];
 
@@ -33,7 +35,7 @@ export async function decide(
   const { db, now } = write;
   const { action, reason } = request;
   const report = await getReport(db, moderatorId, reportId);
-  const { allowedActions, evidence } = await caseView(write, report);
+  const { allowedActions, evidence } = await caseView(write, moderatorId, report);
   if (!allowedActions.includes(action)) throw moderationErrors.already_decided();
 
   const subjectId = subjectOf(report, request);
@@ -53,19 +55,17 @@ export async function decide(
     .execute();
   await tell(write, subjectId);
 
-  // A disputed swap stays in the queue until it has its ruling.
-  if (await isDisputed(db, report.targetId)) return;
-  await db
-    .updateTable('reports')
-    .set({ state: action === 'dismiss' ? 'dismissed' : 'actioned', closedAt: now })
-    .where((eb) => {
-      const itself = eb('id', '=', reportId);
-      // An action answers everyone who reported the same thing. A dismissal answers one complaint.
-      return action === 'dismiss'
-        ? itself
-        : itself.or(eb.and({ targetId: report.targetId, state: 'open' }));
-    })
-    .execute();
+  const { targetId } = report;
+  const disputed = await isDisputed(db, targetId);
+  const open = db.updateTable('reports').where('state', '=', 'open');
+  if (action === 'dismiss') {
+    await open.set({ state: 'dismissed', closedAt: now }).where('id', '=', reportId).execute();
+    if (disputed) await queueDispute(write, targetId);
+  } else if (!disputed) {
+    // It answers everyone who reported the same thing. A disputed swap waits for its ruling.
+    await open.set({ state: 'actioned', closedAt: now }).where('targetId', '=', targetId).execute();
+    await db.updateTable('reports').set({ state: 'actioned' }).where('id', '=', reportId).execute();
+  }
 }
 
 /** Returns the id of the report, which is open again once nothing stands on it. */
@@ -99,7 +99,9 @@ export async function undoDecision(
     await db
       .updateTable('reports')
       .set({ state: 'open', closedAt: null })
-      .where('id', '=', report.id)
+      .where('targetId', '=', report.targetId)
+      .where('closedAt', '=', report.closedAt)
+      .where((eb) => eb('id', '=', report.id).or('state', '=', 'actioned'))
       .execute();
   }
   await MEASURES[decision.action].undo?.(write, report, decision.subjectId ?? '');

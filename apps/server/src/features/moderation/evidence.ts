@@ -69,18 +69,23 @@ export const INVESTIGATIONS: Record<
   (read: Read, reporterId: string, id: string) => Promise<Findings>
 > = {
   async item({ db }, reporterId, id) {
-    const inOwnSwap = swapsOf(db, reporterId)
-      .innerJoin('swapItems', 'swapItems.swapId', 'swaps.id')
-      .select('itemId')
-      .where('itemId', '=', id);
     const item = await db
       .selectFrom('items')
       .selectAll()
       .where('id', '=', id)
-      .where((eb) =>
-        eb('status', 'in', ['swappable', 'in_swap', 'swapped']).or('id', 'in', inOwnSwap),
-      )
       .executeTakeFirstOrThrow(notFound);
+    if (item.status === 'kept' || item.status === 'hidden') {
+      // All that the reporter has seen of it is in a swap of theirs.
+      const { title, coverId } = await swapsOf(db, reporterId)
+        .innerJoin('swapItems', 'swapItems.swapId', 'swaps.id')
+        .select(['title', 'coverId'])
+        .where('itemId', '=', id)
+        .executeTakeFirstOrThrow(notFound);
+      return {
+        subjectId: item.ownerId,
+        evidence: { ...NOTHING, title, photoIds: coverId ? [coverId] : [] },
+      };
+    }
     const text = [item.brand, item.setNumber, item.missingNote, item.description]
       .filter(Boolean)
       .join('\n');

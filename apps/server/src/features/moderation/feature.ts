@@ -3,7 +3,8 @@ import { moderationApi } from '@puzzle-swap/domain/moderation';
 import { command } from '../../http/command.ts';
 import { route } from '../../http/route.ts';
 import type { Feature } from '../../kernel/feature.ts';
-import { caseView, getReport, queuePage, reportsFor, reportView, sanctionPage } from './cases.ts';
+import { reportsFor } from './access.ts';
+import { caseById, queuePage, reportView, sanctionPage } from './cases.ts';
 import { decide, undoDecision } from './decide.ts';
 import { disputeListeners, fileReport, forgetOldEvidence } from './reports.ts';
 
@@ -44,16 +45,14 @@ export const moderation: Feature = {
     command(moderationApi.decide, {
       access: 'moderator',
       run: (write, { member, params, body }) => decide(write, member.id, params.id, body),
-      reply: async (context, { member, params }) =>
-        caseView(context, await getReport(context.db, member.id, params.id)),
+      reply: (context, { member, params }) => caseById(context, member.id, params.id),
     }),
 
     command(moderationApi.undo, {
       access: 'moderator',
       run: (write, { member, params, body }) =>
         undoDecision(write, member.id, params.id, body.reason),
-      reply: async (context, { member }, id) =>
-        caseView(context, await getReport(context.db, member.id, id)),
+      reply: (context, { member }, id) => caseById(context, member.id, id),
     }),
   ],
   listeners: disputeListeners,

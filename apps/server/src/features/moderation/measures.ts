@@ -3,15 +3,16 @@ import { type ModerationAction, moderationErrors } from '@puzzle-swap/domain/mod
 import { type Flag, flag, type Row } from '../../db/tables/index.ts';
 import { accessChanged } from '../../http/authenticate.ts';
 import type { Write } from '../../kernel/context.ts';
+import { liftBar } from '../auth/admission.ts';
 import { setItemStatus } from '../items/status.ts';
 import { memberPresenceChanged } from '../members/events.ts';
-import { attachedPhotoIds, setAttachments } from '../photos/attachments.ts';
 import { adjustRating } from '../reviews/rating.ts';
 import { dismissDispute, openDispute } from '../swaps/disputes.ts';
 import { openSwapsOf } from '../swaps/inbox.ts';
-import { getSwap } from '../swaps/queries.ts';
+import { getSwap, linkedSwaps } from '../swaps/queries.ts';
 import { announce } from '../swaps/thread.ts';
 import { closeQuietly, closeSwap } from '../swaps/transitions.ts';
+import { updatePhotoAccess } from './photo-access.ts';
 
 type Report = Row<'reports'>;
 
@@ -29,14 +30,6 @@ interface Measure {
 
 const alreadyDecided = () => moderationErrors.already_decided();
 
-async function showPhotos(
-  write: Write,
-  itemId: string,
-  visibility: 'public' | 'signed',
-): Promise<void> {
-  await setAttachments(write, itemId, await attachedPhotoIds(write.db, itemId), visibility);
-}
-
 const hideItem: Measure = {
   async apply(write, { targetId: itemId, subjectId }) {
     const swaps = await openSwapsOf(write, subjectId);
@@ -52,9 +45,9 @@ const hideItem: Measure = {
     if (status === 'hidden') throw alreadyDecided();
     await write.db.insertInto('hiddenItems').values({ itemId, status }).execute();
     await setItemStatus(write, [itemId], 'hidden');
-    await showPhotos(write, itemId, 'signed');
+    await updatePhotoAccess(write, subjectId);
   },
-  async undo(write, { targetId: itemId }) {
+  async undo(write, { targetId: itemId, subjectId }) {
     // Its owner may have deleted it since.
     const hidden = await write.db
       .deleteFrom('hiddenItems')
@@ -63,7 +56,7 @@ const hideItem: Measure = {
       .executeTakeFirst();
     if (!hidden) return;
     await setItemStatus(write, [itemId], hidden.status);
-    await showPhotos(write, itemId, 'public');
+    await updatePhotoAccess(write, subjectId);
   },
 };
 
@@ -76,6 +69,7 @@ async function setSuspended(write: Write, memberId: string, suspended: boolean):
     .returning('id')
     .executeTakeFirst();
   await write.emit(memberPresenceChanged, { memberId });
+  await updatePhotoAccess(write, memberId);
   write.publish(accessChanged, memberId, null);
   return changed !== undefined;
 }
@@ -89,7 +83,10 @@ const suspendUser: Measure = {
     // The member can no longer finish what has shipped, so a moderator must.
     for (const swap of swaps) await openDispute(write, swap);
   },
-  undo: (write, _, memberId) => setSuspended(write, memberId, false),
+  async undo(write, _, memberId) {
+    await setSuspended(write, memberId, false);
+    await liftBar(write, memberId);
+  },
 };
 
 function removal(set: (write: Write, id: string, removed: Flag) => Promise<void>): Measure {
@@ -132,6 +129,30 @@ async function blame({ db }: Write, swapId: string, blamedId: string | null): Pr
   await db.updateTable('swaps').set({ blamedId }).where('id', '=', swapId).execute();
 }
 
+const dismiss: Measure = {
+  async apply(write, { id, targetType, targetId, reporterId }, { reason }) {
+    if (targetType !== 'swap') return;
+    const swap = await getSwap(write, targetId);
+    if (!swap.disputedAt) return;
+    const otherComplaint = await write.db
+      .selectFrom('reports')
+      .select('id')
+      .where(
+        'targetId',
+        'in',
+        (await linkedSwaps(write, swap)).map((linked) => linked.id),
+      )
+      .where('state', '=', 'open')
+      .where('reporterId', 'is not', null)
+      .where('id', '<>', id)
+      .executeTakeFirst();
+    if (!otherComplaint) return dismissDispute(write, swap, reason);
+    if (!reporterId) throw moderationErrors.complaint_first();
+  },
+  undo: async (write, { targetType, targetId }) =>
+    targetType === 'swap' && openDispute(write, await getSwap(write, targetId)),
+};
+
 export const MEASURES: Record<ModerationAction, Measure> = {
   hide_item: hideItem,
   suspend_user: suspendUser,
@@ -159,12 +180,7 @@ export const MEASURES: Record<ModerationAction, Measure> = {
     undo: (write, { targetId }) => blame(write, targetId, null),
   },
 
-  dismiss: {
-    apply: async (write, { targetType, targetId }, { reason }) =>
-      targetType === 'swap' && dismissDispute(write, await getSwap(write, targetId), reason),
-    undo: async (write, { targetType, targetId }) =>
-      targetType === 'swap' && openDispute(write, await getSwap(write, targetId)),
-  },
+  dismiss,
 };
 
 /** A ruling without blame leaves nothing to take back. */

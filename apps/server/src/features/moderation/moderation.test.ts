@@ -216,3 +216,56 @@ test('evidence goes 90 days after the report closes', async ({ community }) => {
     expect(await queue('closed')).toMatchObject([{ evidence }]);
   }
 });
+
+test("dismissing one side's report leaves the other's dispute standing", async ({ community }) => {
+  const { a, b, moderator, swap, queue } = await scene(community, 'accepted');
+  const early = await b.report('swap', swap, 'contact_request');
+  await a.act(swap, 'ship');
+  const lost = await b.report('swap', swap, 'not_received');
+  for (const report of [early, await a.report('swap', swap)])
+    await moderator.decide(report, 'dismiss');
+  expect(await queue()).toMatchObject([
+    { id: lost.id, allowedActions: expect.arrayContaining(['cancel_swap']) },
+  ]);
+});
+
+test('a report on an item that is now kept copies only what the reporter saw', async ({
+  community,
+}) => {
+  const { a, b, wanted, queue } = await scene(community);
+  await a.call(itemsApi.update, {
+    ...of(wanted),
+    body: { status: 'kept', title: 'Private', description: 'Mine' },
+  });
+  await b.report('item', wanted);
+  expect((await queue())[0].evidence).toMatchObject({ title: 'Alpine lake', text: '' });
+});
+
+test('an action closes every report of a thing, and undoing reopens them', async ({
+  community,
+}) => {
+  const { a, b, moderator, wanted, queue, undo } = await scene(community, 'completed');
+  await (await community.join()).report('item', wanted);
+  const decided = await moderator.decide(await b.report('item', wanted), 'hide_item');
+  expect(await queue()).toEqual([]);
+  expect((await b.call(reviewsApi.history, of(a))).items).toMatchObject([{ gave: [] }]);
+  await undo(decided);
+  expect(await queue()).toHaveLength(2);
+});
+
+test("undoing a suspension brings back the member's photos, or lifts the bar if they left", async ({
+  community,
+}) => {
+  const { a, b, moderator, wanted, undo } = await scene(community);
+  const report = await b.report('user', a);
+  const photoStatus = async () => (await fetch(community.url + wanted.photos[0].url)).status;
+  const first = await moderator.decide(report, 'suspend_user');
+  expect(await photoStatus()).toBe(404);
+  await undo(first);
+  expect(await photoStatus()).toBe(200);
+
+  const second = await moderator.decide(report, 'suspend_user');
+  await a.call(accountApi.remove, { body: { confirm: 'DELETE' } });
+  await undo(second);
+  expect((await community.signUp(a.email)).id).not.toBe(a.id);
+});

@@ -11,6 +11,7 @@ import { setAttachments } from '../photos/attachments.ts';
 import { openDispute } from '../swaps/disputes.ts';
 import { disputeEnded, disputeOpened } from '../swaps/events.ts';
 import { getSwap } from '../swaps/queries.ts';
+import { reportsFor } from './access.ts';
 import { type Findings, INVESTIGATIONS, photoIdsOf, swapFindings } from './evidence.ts';
 
 const EVIDENCE_KEPT_FOR = 90 * DAY;
@@ -55,7 +56,11 @@ async function saveReport(
     .where('status', '=', 'active')
     .execute();
   for (const moderator of moderators) {
-    if (moderator.id !== subjectId && moderator.id !== partnerId)
+    const isTheirs = await reportsFor(db, moderator.id)
+      .select('id')
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (isTheirs && moderator.id !== reporterId)
       await notify(write, moderator.id, TOPIC_CODES.reports);
   }
   return id;
@@ -80,12 +85,7 @@ export async function fileReport(
 }
 
 export const disputeListeners = [
-  // Every dispute is in the queue, even one that no member asked for.
-  on(disputeOpened, async (write, { swap }) => {
-    if (await openReportsOn(write.db, swap.id).executeTakeFirst()) return;
-    const complaint = { targetType: 'swap', targetId: swap.id, reason: 'other', note: '' } as const;
-    await saveReport(write, null, complaint, await swapFindings(write, swap));
-  }),
+  on(disputeOpened, (write, { swapId }) => queueDispute(write, swapId)),
 
   on(disputeEnded, ({ db, now }, { swapId }) =>
     db
@@ -105,5 +105,12 @@ export const forgetOldEvidence: Job = (context) =>
       .where('evidenceJson', 'is not', null)
       .returning('id')
       .execute();
-    for (const { id } of old) await setAttachments(write, id, [], 'signed');
+    for (const { id } of old) {
+      await setAttachments(write, id, [], 'signed');
+      await write.db
+        .updateTable('decisions')
+        .set({ title: '' })
+        .where('reportId', '=', id)
+        .execute();
+    }
   });

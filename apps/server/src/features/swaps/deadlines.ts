@@ -7,7 +7,7 @@ import {
 } from '@puzzle-swap/domain/swaps';
 import type { Context, Write } from '../../kernel/context.ts';
 import { openDispute } from './disputes.ts';
-import { type LoadedSwap, linkedSwaps, stillOpen } from './queries.ts';
+import { type LoadedSwap, linkedSwaps, linkedTo, stillOpen } from './queries.ts';
 import { announceInEach } from './thread.ts';
 import { type Closing, closeSwap } from './transitions.ts';
 
@@ -22,7 +22,7 @@ async function setDeadline(
   await db
     .updateTable('swaps')
     .set(columns)
-    .where((eb) => (swap.circleId ? eb('circleId', '=', swap.circleId) : eb('id', '=', swap.id)))
+    .where((eb) => eb.and(linkedTo(swap)))
     .where('closedAt', 'is', null)
     .execute();
 }

@@ -18,7 +18,7 @@ export async function openDispute(write: Write, swap: LoadedSwap): Promise<void>
     });
   }
   await announceInEach(write, swaps, 'disputed');
-  for (const disputed of swaps) await write.emit(disputeOpened, { swap: disputed });
+  for (const { id } of swaps) await write.emit(disputeOpened, { swapId: id });
 }
 
 /** Hands the swap back to its members, with a fresh deadline. */

@@ -96,22 +96,27 @@ export async function getSwap(read: Read, id: string): Promise<LoadedSwap> {
   return swap;
 }
 
-/** The swap as it now stands and, in a circle, its other legs: those not yet recorded as closed. */
-export async function linkedSwaps(
+/** Those not yet recorded as closed, as they now stand. */
+export async function openSwaps(
   read: Read,
-  { id, circleId }: Pick<Row<'swaps'>, 'id' | 'circleId'>,
+  which: { id: string } | { circleId: string },
 ): Promise<LoadedSwap[]> {
   const rows = await read.db
     .selectFrom('swaps')
     .selectAll()
-    .where((eb) => (circleId ? eb('circleId', '=', circleId) : eb('id', '=', id)))
+    .where((eb) => eb.and(which))
     .where('closedAt', 'is', null)
     .orderBy('id')
     .execute();
   return loadSwaps(read, rows);
 }
 
+/** Selects a swap and, in a circle, its other legs. */
+export const linkedTo = ({ id, circleId }: LoadedSwap) => (circleId ? { circleId } : { id });
+
+export const linkedSwaps = (read: Read, swap: LoadedSwap) => openSwaps(read, linkedTo(swap));
+
 /** Closing one leg of a circle closes the others, so each is read again when its turn comes. */
 export async function* stillOpen(read: Read, swaps: { id: string }[]): AsyncGenerator<LoadedSwap> {
-  for (const { id } of swaps) yield* await linkedSwaps(read, { id, circleId: null });
+  for (const { id } of swaps) yield* await openSwaps(read, { id });
 }

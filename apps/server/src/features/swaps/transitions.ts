@@ -93,7 +93,7 @@ export async function endSwap(
 export async function closeSwap(write: Write, swap: LoadedSwap, closing: Closing): Promise<void> {
   await endSwap(write, swap, closing);
   await announce(write, swap, closing.reason, closing.actorId ?? null, closing.values);
-  await write.emit(swapClosed, { swap, reason: closing.reason });
+  await write.emit(swapClosed, { swap, state: closing.state, reason: closing.reason });
 }
 
 /** Gives no cause and names nobody, so that a block is never announced. What has shipped stays open. */

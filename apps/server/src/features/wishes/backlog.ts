@@ -12,6 +12,8 @@ import { searchForWish } from './hits.ts';
  * note in its transaction. The work follows the commit, and the job finishes what a crash left.
  */
 const BATCH = { listings: 50, wishes: 5 };
+/** Below the 50 that are kept, so that a popular wish is not searched for at every departure. */
+const REFILL_BELOW = 40;
 /** Lets a run of listings share one pass. */
 const GATHERING = 200;
 
@@ -110,6 +112,36 @@ export async function queueWishesOf(write: Write, userId: string): Promise<void>
     .set({ stale: 1 })
     .where('userId', '=', userId)
     .where('itemId', 'is', null)
+    .execute();
+  searchSoon(write);
+}
+
+/** For items that have left the table. A full wish that this leaves short is searched for again. */
+export async function dropHits(write: Write, itemIds: string[]): Promise<void> {
+  const { db } = write;
+  const dropped = await db
+    .deleteFrom('wishHits')
+    .where(oneOf(db, 'wishHits.itemId', itemIds))
+    .where(sql<boolean>`(select wishes."itemId" from wishes where wishes.id = "wishId") is null`)
+    .returning('wishId')
+    .execute();
+  if (dropped.length === 0) return;
+  const droppedFrom = Map.groupBy(dropped, (hit) => hit.wishId);
+  const left = await db
+    .selectFrom('wishHits')
+    .select((eb) => ['wishId', eb.fn.countAll<number>().as('count')])
+    .where(oneOf(db, 'wishId', [...droppedFrom.keys()]))
+    .groupBy('wishId')
+    .execute();
+  const leftOf = new Map(left.map((row) => [row.wishId, row.count]));
+  const short = [...droppedFrom].flatMap(([id, lost]) => {
+    const count = leftOf.get(id) ?? 0;
+    return count < REFILL_BELOW && count + lost.length >= REFILL_BELOW ? id : [];
+  });
+  await db
+    .updateTable('wishes')
+    .set({ stale: 1 })
+    .where(oneOf(db, 'id', short))
     .execute();
   searchSoon(write);
 }

@@ -1,10 +1,10 @@
 import { on } from '../../kernel/feature.ts';
 import { wishesImported } from '../imports/events.ts';
-import { itemChanged, itemListed } from '../items/events.ts';
+import { itemChanged, itemListed, itemWithdrawn } from '../items/events.ts';
 import { memberPresenceChanged, memberUnblocked } from '../members/events.ts';
 import { swapClosed } from '../swaps/events.ts';
 import { itemIdsOf } from '../swaps/queries.ts';
-import { queueListings, queueWishesOf } from './backlog.ts';
+import { dropHits, queueListings, queueWishesOf } from './backlog.ts';
 import { importWishes } from './edit.ts';
 
 export const wishListeners = [
@@ -13,6 +13,17 @@ export const wishListeners = [
   on(wishesImported, importWishes),
 
   on(memberPresenceChanged, async (write, { memberId }) => {
+    const absent = await write.db
+      .selectFrom('items')
+      .select('id')
+      .where('ownerId', '=', memberId)
+      .where('status', '=', 'swappable')
+      .where('ownerAbsent', '=', 1)
+      .execute();
+    await dropHits(
+      write,
+      absent.map((item) => item.id),
+    );
     await queueListings(write, { ownerId: memberId });
     await queueWishesOf(write, memberId);
   }),
@@ -21,14 +32,17 @@ export const wishListeners = [
     for (const memberId of [blockerId, blockedId]) await queueWishesOf(write, memberId);
   }),
 
-  // A heart has come true.
-  on(swapClosed, async ({ db }, { swap, reason }) => {
-    if (reason !== 'completed') return;
-    await db
+  on(itemWithdrawn, (write, { item }) => dropHits(write, [item.id])),
+
+  on(swapClosed, async (write, { swap, state }) => {
+    if (swap.state !== 'shipped_partial' && state !== 'completed') return;
+    await dropHits(write, itemIdsOf(swap));
+    if (state !== 'completed') return;
+    // A heart has come true.
+    await write.db
       .deleteFrom('wishes')
       .where('userId', 'in', [swap.ownerId, swap.requesterId])
       .where('key', 'in', itemIdsOf(swap))
       .execute();
-    await db.deleteFrom('wishHits').where('itemId', 'in', itemIdsOf(swap)).execute();
   }),
 ];

@@ -166,3 +166,19 @@ test('wanted rows of an import become wishes, up to 2,000 in all', async ({ comm
   });
   expect((await refusal(member.wish({ words: 'one more' }))).code).toBe('too_many_wishes');
 });
+
+test('a full wish finds older listings once its newest have left the table', async ({
+  community,
+}) => {
+  const [member, steady, traveller] = [
+    await community.join(),
+    await community.join(),
+    await community.join(),
+  ];
+  const { id } = await steady.addItem();
+  const photos = [await traveller.upload()];
+  for (let count = 0; count < 50; count++) await traveller.addItem({ photos });
+  await member.wish({ words: 'lake' });
+  await traveller.call(membersApi.updateMe, { body: { away: true } });
+  expect(await wishesOf(community, member)).toMatchObject([{ listingCount: 1, listing: { id } }]);
+});
