@@ -19,12 +19,12 @@ import { Column, Row } from '@/ui/Layout';
 import { Picture } from '@/ui/Picture';
 import { BackButton, Screen } from '@/ui/Screen';
 import { ShareButton } from '@/ui/ShareButton';
-import { Unloaded } from '@/ui/States';
 import { Tag } from '@/ui/Tag';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { WaitingToSave } from './BoxRow';
+import { ItemPreview } from './ItemPreview';
 import { kindOf, whereIs } from './labels';
 import type { ShownItem } from './save-item';
 import { useItem } from './use-item';
@@ -136,11 +136,7 @@ export function ItemScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { item, query } = useItem(id);
   if (item) return <ItemDetail item={item} />;
-  return (
-    <Screen title="">
-      <Unloaded query={query} />
-    </Screen>
-  );
+  return <ItemPreview id={id} query={query} />;
 }
 
 const styles = StyleSheet.create({

@@ -77,7 +77,12 @@ export function SwapSummary({ swap }: { swap: Swap }) {
           {STEPS.map((state, step) => (
             <Column key={state} fill gap="xs" aria-current={step === reached && 'step'}>
               <View style={[styles.bar, step <= reached && styles.reached]} />
-              <Text variant="caption" tone={step <= reached ? 'brand' : 'muted'}>
+              <Text
+                variant="caption"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+                tone={step <= reached ? 'brand' : 'muted'}
+              >
                 {t(`swaps.states.${state}`)}
               </Text>
             </Column>

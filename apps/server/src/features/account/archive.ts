@@ -42,6 +42,7 @@ export async function openArchive(
     .selectFrom('uploads')
     .select(['publicId', 'ownerId'])
     .where('ownerId', '=', member.id)
+    .orderBy('publicId')
     .execute();
   for (const upload of uploads) {
     // Read one at a time, as the download reaches it.

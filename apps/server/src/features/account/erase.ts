@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { emptyLog } from '../../db/sqlite.ts';
 import type { Context, Write } from '../../kernel/context.ts';
 import { photoFolder } from '../photos/storage.ts';
 import { NOWHERE } from '../places/place.ts';
@@ -58,5 +58,5 @@ export async function eraseClosedAccounts(context: Context): Promise<void> {
     await context.write((write) => eraseRows(write, id));
   }
   // SQLite zeroes deleted rows, but its log holds the old pages until it is emptied.
-  if (!context.config.DATABASE_URL) await sql`pragma wal_checkpoint(truncate)`.execute(context.db);
+  if (!context.config.DATABASE_URL) await emptyLog(context.db);
 }

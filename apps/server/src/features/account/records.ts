@@ -18,7 +18,7 @@ async function itemRecords(db: Db, ownerId: string) {
     .orderBy('position')
     .execute();
   const photosOf = Map.groupBy(attachments, (row) => row.holderId);
-  return (await own.selectAll().orderBy('createdAt').execute()).map((item) => {
+  return (await own.selectAll().orderBy('createdAt').orderBy('id').execute()).map((item) => {
     const {
       id,
       title,
@@ -56,6 +56,7 @@ async function swapRecords(db: Db, memberId: string) {
     .selectFrom('swapItems')
     .select(['swapId', 'side', 'title'])
     .where('swapId', 'in', ids)
+    .orderBy('itemId')
     .execute();
   const messages = await db
     .selectFrom('messages')
@@ -80,6 +81,7 @@ async function swapRecords(db: Db, memberId: string) {
       'closedAt',
     ])
     .orderBy('createdAt')
+    .orderBy('id')
     .execute();
   return swaps.map((swap) => ({
     ...swap,
@@ -100,44 +102,76 @@ export async function recordsOf({ db }: Read, id: string) {
       .selectAll()
       .where('swapId', 'in', swaps)
       .where((eb) => eb('removed', '=', 0).or('authorId', '=', id))
+      .orderBy('createdAt')
+      .orderBy('id')
       .execute(),
     reports: (
-      await db.selectFrom('reports').selectAll().where('reporterId', '=', id).execute()
+      await db
+        .selectFrom('reports')
+        .selectAll()
+        .where('reporterId', '=', id)
+        .orderBy('createdAt')
+        .orderBy('id')
+        .execute()
     ).map(reportView),
     decisions: (
-      await db.selectFrom('decisions').selectAll().where('subjectId', '=', id).execute()
+      await db
+        .selectFrom('decisions')
+        .selectAll()
+        .where('subjectId', '=', id)
+        .orderBy('createdAt')
+        .orderBy('id')
+        .execute()
     ).map(sanctionView),
     notifications: (
-      await db.selectFrom('notifications').selectAll().where('userId', '=', id).execute()
+      await db
+        .selectFrom('notifications')
+        .selectAll()
+        .where('userId', '=', id)
+        .orderBy('createdAt')
+        .orderBy('id')
+        .execute()
     ).map(notificationView),
-    wishes: (await db.selectFrom('wishes').selectAll().where('userId', '=', id).execute()).map(
-      (wish) => ({
-        title: wish.title,
-        itemId: wish.itemId,
-        filters: storedFilters(wish),
-        createdAt: wish.createdAt,
-      }),
-    ),
+    wishes: (
+      await db
+        .selectFrom('wishes')
+        .selectAll()
+        .where('userId', '=', id)
+        .orderBy('createdAt')
+        .orderBy('id')
+        .execute()
+    ).map((wish) => ({
+      title: wish.title,
+      itemId: wish.itemId,
+      filters: storedFilters(wish),
+      createdAt: wish.createdAt,
+    })),
     imports: await db
       .selectFrom('imports')
       .select(['fileName', 'state', 'itemCount', 'wishCount', 'createdAt'])
       .where('ownerId', '=', id)
+      .orderBy('createdAt')
+      .orderBy('id')
       .execute(),
     circles: await db
       .selectFrom('circleMembers')
       .select(['circleId', 'agreed'])
       .where('userId', '=', id)
+      .orderBy('circleId')
       .execute(),
     'dismissed-matches': await db
       .selectFrom('dismissedMatches')
       .select(['matchId', 'createdAt'])
       .where('userId', '=', id)
+      .orderBy('matchId')
       .execute(),
     settings: await settingsOf(db, id),
     'sign-ins': await db
       .selectFrom('sessions')
       .select('createdAt')
       .where('userId', '=', id)
+      .orderBy('createdAt')
+      .orderBy('id')
       .execute(),
   };
 }

@@ -32,9 +32,14 @@ test("an accepted swap outlives a block, and the blocked member's messages raise
   const [a, b] = [await community.join(), await community.join()];
   const { swap } = await swapBetween(a, b, 'accepted');
   await block(a, b);
+  await a.call(chatApi.markRead, { params: { id: swap.id }, body: { seq: 1 } });
   const before = await a.call(swapsApi.badges);
   await b.call(chatApi.send, { params: { id: swap.id }, body: { body: 'Hello?' } });
   expect(await a.call(swapsApi.badges)).toEqual(before);
+  await a.call(chatApi.markRead, { params: { id: swap.id }, body: { seq: 2 } });
+  await b.call(chatApi.send, { params: { id: swap.id }, body: { body: 'Anyone?' } });
+  await a.call(chatApi.markRead, { params: { id: swap.id }, body: { seq: 3 } });
+  expect((await a.swap(swap)).unreadCount).toBe(0);
   expect((await b.act(swap, 'ship')).state).toBe('shipped_partial');
 });
 

@@ -12,15 +12,18 @@ export async function markRead(
 ): Promise<void> {
   const swap = await getOwnSwap(write, memberId, swapId);
   const seq = Math.min(upTo, swap.lastSeq);
-  if (seq <= partyOf(swap, memberId).readSeq) return;
+  const party = partyOf(swap, memberId);
+  if (seq <= party.readSeq) return;
 
-  const { unreadCount } = await write.db
+  const { later } = await write.db
     .selectFrom('messages')
-    .select((eb) => eb.fn.countAll<number>().as('unreadCount'))
+    .select((eb) => eb.fn.countAll<number>().as('later'))
     .where('swapId', '=', swapId)
     .where('seq', '>', seq)
     .where('senderId', 'is distinct from', memberId)
     .executeTakeFirstOrThrow();
+  // Some of those never counted, such as a blocked member's.
+  const unreadCount = Math.min(later, party.unreadCount);
   await write.db
     .updateTable('swapParties')
     .set({ readSeq: seq, unreadCount })

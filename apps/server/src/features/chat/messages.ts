@@ -52,6 +52,7 @@ export async function sentMessage(read: Read, id: string): Promise<Message> {
     .selectFrom('swapParties')
     .selectAll()
     .where('swapId', '=', row.swapId)
+    .orderBy('userId')
     .execute();
   return messageView(read, row, parties);
 }

@@ -74,14 +74,24 @@ export async function fileReport(
   const { targetType, targetId } = complaint;
   const findings = await INVESTIGATIONS[targetType](write, reporterId, targetId);
   if (findings.subjectId === reporterId) throw errors.invalid_input('targetId');
-  if (
-    await openReportsOn(write.db, targetId).where('reporterId', '=', reporterId).executeTakeFirst()
-  ) {
-    throw moderationErrors.already_reported();
-  }
+  const swap = targetType === 'swap' ? await getSwap(write, targetId) : undefined;
+  // Whatever was reported before, a problem with a shipped swap always gets its dispute.
+  const opensDispute = swap?.state === 'shipped_partial' && !swap.disputedAt;
+  const earlier = await openReportsOn(write.db, targetId)
+    .where('reporterId', '=', reporterId)
+    .executeTakeFirst();
+  if (earlier && !opensDispute) throw moderationErrors.already_reported();
+
   const id = await saveReport(write, reporterId, complaint, findings);
-  if (targetType === 'swap') await openDispute(write, await getSwap(write, targetId));
+  if (opensDispute) await openDispute(write, swap);
   return id;
+}
+
+/** Every dispute is in the queue, even one that no member asked for. */
+export async function queueDispute(write: Write, swapId: string): Promise<void> {
+  if (await openReportsOn(write.db, swapId).executeTakeFirst()) return;
+  const complaint = { targetType: 'swap', targetId: swapId, reason: 'other', note: '' } as const;
+  await saveReport(write, null, complaint, await swapFindings(write, await getSwap(write, swapId)));
 }
 
 export const disputeListeners = [

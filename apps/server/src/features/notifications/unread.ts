@@ -28,6 +28,7 @@ export async function unreadNotifications(db: Db, userId: string): Promise<Notif
   const rows = await unreadOf(db, userId)
     .selectAll()
     .orderBy('createdAt', 'desc')
+    .orderBy('id')
     .limit(SHOWN_UNREAD)
     .execute();
   return rows.map(notificationView);

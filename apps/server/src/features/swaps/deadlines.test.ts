@@ -176,6 +176,19 @@ test('a swap shipped before deadlines existed gets one, and its marks count', as
       })),
     )
     .execute();
+  await db
+    .insertInto('swapItems')
+    .values(
+      ['requested', 'offered'].map((side) => ({
+        swapId: 'sw_a',
+        itemId: `it_${side}`,
+        side,
+        position: 0,
+        title: 'Lake',
+        category: 'puzzle',
+      })),
+    )
+    .execute();
 
   const community = await upgrade();
   const stored = () => community.context.db.selectFrom('swaps').selectAll().executeTakeFirst();

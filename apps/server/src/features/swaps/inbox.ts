@@ -44,6 +44,8 @@ export async function openSwapsOf(read: Read, memberId: string) {
   const rows = await swapsOf(read.db, memberId)
     .selectAll('swaps')
     .where('list', 'in', ['incoming', 'outgoing'])
+    .orderBy('createdAt', 'desc')
+    .orderBy('id')
     .execute();
   return (await loadSwaps(read, rows)).filter((swap) => isOpen(swap.state));
 }

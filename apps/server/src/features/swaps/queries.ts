@@ -1,5 +1,6 @@
 import { errors } from '@puzzle-swap/domain/core';
 import type { SwapFacts } from '@puzzle-swap/domain/swaps';
+import { oneOf } from '../../db/one-of.ts';
 import type { Db, Row } from '../../db/tables/index.ts';
 import type { Read } from '../../kernel/context.ts';
 
@@ -31,13 +32,15 @@ export async function loadSwaps({ db, clock }: Read, rows: Row<'swaps'>[]): Prom
   const allParties = await db
     .selectFrom('swapParties')
     .selectAll()
-    .where('swapId', 'in', ids)
+    .where(oneOf(db, 'swapId', ids))
+    .orderBy('userId')
     .execute();
   const allItems = await db
     .selectFrom('swapItems')
     .selectAll()
-    .where('swapId', 'in', ids)
+    .where(oneOf(db, 'swapId', ids))
     .orderBy('position')
+    .orderBy('side', 'desc')
     .execute();
   const partiesOf = Map.groupBy(allParties, (party) => party.swapId);
   const itemsOf = Map.groupBy(allItems, (item) => item.swapId);
