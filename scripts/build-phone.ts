@@ -1,5 +1,6 @@
 import { globSync } from 'node:fs';
 import { resolve } from 'node:path';
+import { checkPermissions } from './check-permissions.ts';
 import { exportApp } from './expo.ts';
 
 const PLATFORMS = ['ios', 'android'];
@@ -10,3 +11,6 @@ for (const platform of PLATFORMS) {
   if (!bundle) throw new Error(`No ${platform} bundle was made`);
   console.log(bundle);
 }
+
+checkPermissions();
+console.log('The native projects ask only for the permissions in docs/phone.md.');

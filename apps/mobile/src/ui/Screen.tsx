@@ -78,7 +78,7 @@ export function Screen({
       {title !== undefined && (
         <View style={[column, styles.header, root && styles.rootHeader]}>
           {!root && <BackButton />}
-          <View style={styles.fill}>
+          <View style={root ? styles.rootTitle : styles.fill}>
             {typeof title === 'string' ? (
               <Text variant={root ? 'title' : 'heading'}>{title}</Text>
             ) : (
@@ -116,7 +116,16 @@ const useStyles = makeStyles((colors) => ({
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   wide: { maxWidth: 1200 },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.sm },
-  rootHeader: { minHeight: 76, gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.xl },
+  rootTitle: { flexGrow: 1, flexShrink: 1 },
+  // Under large text, actions drop below the title.
+  rootHeader: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    minHeight: 76,
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xl,
+  },
   content: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingTop: space.sm },
   footer: { backgroundColor: colors.card, borderTopColor: colors.line, borderTopWidth: 1 },
   belowFooter: { backgroundColor: colors.card },
