@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { itemsApi } from '@puzzle-swap/domain/items';
 import sharp from 'sharp';
 import { jpeg } from '../apps/server/src/testing/pictures.ts';
@@ -167,4 +168,16 @@ test("an item's photos open full screen, one after the other", async ({ communit
   await expect(imageOf(photos[1])).toBeInViewport({ ratio: 0.99 });
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a HEIC photo, which this browser cannot draw, shows once it is uploaded', async ({
+  community,
+  open,
+}) => {
+  const page = await open(await community.join('Camille'), 'items/new');
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Library')]);
+  const buffer = readFileSync('apps/server/src/features/photos/red-and-green-p3.heic');
+  await chooser.setFiles({ name: 'IMG_1.HEIC', mimeType: 'application/octet-stream', buffer });
+  const image = page.locator('img[src*="/photos/"]');
+  await expect.poll(() => image.evaluate((img) => img.naturalWidth)).toBeGreaterThan(0);
 });

@@ -1,5 +1,6 @@
 import { chatApi } from '@puzzle-swap/domain/chat';
 import { DAY, MINUTE } from '@puzzle-swap/domain/core';
+import { importsApi } from '@puzzle-swap/domain/imports';
 import { itemsApi } from '@puzzle-swap/domain/items';
 import { membersApi } from '@puzzle-swap/domain/members';
 import { swapBetween } from '../apps/server/src/testing/community.ts';
@@ -108,6 +109,35 @@ test.describe('on a bad connection', { tag: '@offline' }, () => {
     await press(page, /Night train/);
     await expect(shown(page, 'Poster included')).toBeVisible();
     await expectPhoto(page, kept.photos[0].publicId);
+  });
+
+  test('a return visit paints the Table before any reply, from a cache that stays bounded', async ({
+    community,
+    open,
+  }) => {
+    await (await community.join('Noé')).addItem();
+    const camille = await community.join('Camille');
+    const rows = Array.from({ length: 2000 }, (_, number) => `Puzzle ${number},500`);
+    const file = new Blob([['Title,Pieces', ...rows].join('\n')]);
+    const { id } = await camille.call(importsApi.upload, { file });
+    await camille.call(importsApi.confirm, { params: { id }, body: {} });
+    const page = await open(camille, '', { serviceWorkers: 'block' });
+    await expect(shown(page, 'Alpine lake')).toBeVisible();
+    await openTab(page, 'Box');
+    await press(page, 'More actions');
+    await press(page, /Select items/);
+    await press(page, 'Select all');
+    await expect(shown(page, '2,000 selected')).toBeVisible();
+    const storedItems = async () => (await onDevice(page)).match(/Puzzle \d/g)?.length ?? 0;
+    await expect.poll(storedItems).toBeGreaterThan(300);
+    expect(await storedItems()).toBeLessThan(600);
+
+    await page.route(
+      ({ pathname }) => !pathname.startsWith('/app/'),
+      () => undefined,
+    );
+    await page.goto('');
+    await expect(shown(page, 'Alpine lake')).toBeVisible();
   });
 
   test('three messages and an edit wait through a reload, then each arrives once and in order', async ({

@@ -93,7 +93,7 @@ test('a code fills the editor, and warns of a copy already in the box', async ({
   const camille = await community.join('Camille');
   await camille.addItem({ title: 'My Tuscany', barcode: BARCODE, status: 'kept' });
   const page = await open(camille, 'items/new');
-  await press(page, 'Scan a barcode');
+  await press(page, 'Scan');
   await page.getByRole('dialog').getByRole('textbox').fill(BARCODE);
   await page.keyboard.press('Enter');
   await expect(shown(page, /already in your box/i)).toBeVisible();

@@ -43,7 +43,9 @@ export async function restoreSession(): Promise<void> {
 }
 
 export async function startSession({ accessToken, refreshToken, user }: Session): Promise<void> {
-  await Promise.all([saveRefreshToken(refreshToken), AsyncStorage.removeItem(SIGN_OUT_OWED_KEY)]);
+  // A new sign-in has replaced the cookie that was to be removed.
+  if (!useSession.getState().me) await AsyncStorage.removeItem(SIGN_OUT_OWED_KEY);
+  await saveRefreshToken(refreshToken);
   const saved = setMe(user);
   useSession.setState({ accessToken });
   await saved;
@@ -71,7 +73,7 @@ export async function signOut(): Promise<void> {
   if (!me) return;
   const storage = storageOf(me.id);
   await AsyncStorage.setItem(SIGN_OUT_OWED_KEY, 'true');
-  await settleSignOut(await readRefreshToken());
+  if (onlineManager.isOnline()) await settleSignOut(await readRefreshToken());
   await Promise.all([endSession(), storage.wipe(), removeCopies(me.id), forgetDownloadedPhotos()]);
 }
 

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { createContext, type ReactElement, use, useEffect, useMemo, useRef, useState } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { Unloaded } from './States';
 
 interface PagedListProps<Row> extends FlashListProps<Row> {
@@ -28,6 +29,14 @@ function useGradually<Row>(rows: readonly Row[] | null | undefined, columns = 1)
   }, [isFilling, frames]);
   const shown = useMemo(() => (isFilling ? rows?.slice(0, limit) : rows), [rows, isFilling, limit]);
   return { shown, isFilling };
+}
+
+const RowCount = createContext({ current: 0 });
+
+/** A row's size can arrive after the list has shrunk, and FlashList 2.0 throws if the row is gone. */
+function Cell({ index, onLayout, ...props }: ViewProps & { index: number }) {
+  const rowCount = use(RowCount);
+  return <View {...props} onLayout={(event) => index < rowCount.current && onLayout?.(event)} />;
 }
 
 /** A list that loads on as it is scrolled, refreshes when pulled, and has every in-between state. */
@@ -59,23 +68,29 @@ export function PagedList<Row>({ query, empty, topic, data, ...props }: PagedLis
 
   // The last search's rows stand in while the next loads, but must not pass for its answer.
   const isUnloaded = !query.data || (query.isPlaceholderData && isPaused);
+  const rows = isUnloaded && query.isPlaceholderData ? undefined : shown;
+  const rowCount = useRef(0);
+  rowCount.current = rows?.length ?? 0;
   return (
-    <FlashList
-      ref={list}
-      data={isUnloaded && query.isPlaceholderData ? undefined : shown}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={() => isFilling || setWantedPast(length)}
-      onEndReachedThreshold={1}
-      onRefresh={refresh}
-      refreshing={pulled && !isPaused}
-      ListEmptyComponent={isFilling ? null : isUnloaded ? <Unloaded query={query} /> : empty}
-      ListFooterComponent={
-        hasNextPage && !isFilling ? (
-          <Unloaded query={{ error, isPaused, refetch: fetchNextPage }} />
-        ) : null
-      }
-      {...props}
-    />
+    <RowCount value={rowCount}>
+      <FlashList
+        ref={list}
+        data={rows}
+        CellRendererComponent={Cell}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={() => isFilling || setWantedPast(length)}
+        onEndReachedThreshold={1}
+        onRefresh={refresh}
+        refreshing={pulled && !isPaused}
+        ListEmptyComponent={isFilling ? null : isUnloaded ? <Unloaded query={query} /> : empty}
+        ListFooterComponent={
+          hasNextPage && !isFilling ? (
+            <Unloaded query={{ error, isPaused, refetch: fetchNextPage }} />
+          ) : null
+        }
+        {...props}
+      />
+    </RowCount>
   );
 }

@@ -13,6 +13,8 @@ import { fonts, makeStyles, radius } from './theme';
 interface PictureProps {
   /** A photo on the server, a copy on the device, or an address. */
   photo: Photo | string | null | undefined;
+  /** The uploaded form of a copy that the device may be unable to draw, such as a HEIC file. */
+  fallback?: Photo;
   /** Leave it out when the text beside the photo already names it. */
   label?: string;
   full?: boolean;
@@ -28,7 +30,7 @@ function sourceOf({ publicId, url, thumbUrl }: Photo, size: 'full' | 'thumb') {
 }
 
 /** The best that can be had: the full size falls back on the thumbnail that a list has shown. */
-function useSource(photo: PictureProps['photo'], full: boolean | undefined) {
+function useSource({ photo, fallback, full }: PictureProps) {
   const isOnline = useIsOnline();
   const address = useAddress(typeof photo === 'string' ? photo : undefined);
   const [failed, setFailed] = useState<string[]>([]);
@@ -38,17 +40,17 @@ function useSource(photo: PictureProps['photo'], full: boolean | undefined) {
   }, [isOnline]);
 
   const sizes = full ? (['full', 'thumb'] as const) : (['thumb'] as const);
-  const sources =
-    typeof photo === 'object' && photo ? sizes.map((size) => sourceOf(photo, size)) : [];
-  const source = [...sources, ...(address ? [{ uri: address }] : [])].find(
-    ({ uri }) => !failed.includes(uri),
-  );
+  const remote = typeof photo === 'string' ? address && fallback : photo;
+  const source = [
+    ...(address ? [{ uri: address }] : []),
+    ...(remote ? sizes.map((size) => sourceOf(remote, size)) : []),
+  ].find(({ uri }) => !failed.includes(uri));
   return { source, onError: () => source && setFailed([...failed, source.uri]) };
 }
 
-export function Picture({ photo, label = '', full, side, fit = 'cover', style }: PictureProps) {
+export function Picture({ label = '', side, fit = 'cover', style, ...which }: PictureProps) {
   const styles = useStyles();
-  const { source, onError } = useSource(photo, full);
+  const { source, onError } = useSource(which);
   return (
     <View
       style={[

@@ -56,7 +56,7 @@ export function MessageList({ swapId, textOf }: MessageListProps) {
       data={lines}
       keyExtractor={(line) => line.id}
       keyboardShouldPersistTaps="handled"
-      windowSize={7}
+      windowSize={4}
       onEndReached={loadOlder}
       style={styles.list}
       contentContainerStyle={styles.content}
@@ -76,7 +76,7 @@ export function MessageList({ swapId, textOf }: MessageListProps) {
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
+  list: { flex: 1, minHeight: 120 },
   // The list is upside down, so this starts a short thread at the top.
   content: {
     flexGrow: 1,

@@ -44,6 +44,11 @@ function UploadState({ copy }: { copy: PhotoCopy }) {
   );
 }
 
+function Thumbnail({ photo, label }: { photo: AnyPhoto; label?: string }) {
+  const upload = useQuery({ ...uploadOf(keyOfPhoto(photo)), enabled: false });
+  return <Picture photo={photo} fallback={upload.data} side={SIDE} label={label} />;
+}
+
 export function PhotosField({ form }: { form: ItemFormState }) {
   const { t } = useTranslation();
   const { photos } = form.values;
@@ -63,13 +68,13 @@ export function PhotosField({ form }: { form: ItemFormState }) {
             <Column key={keyOfPhoto(photo)} gap="xs" style={styles.slot}>
               <View>
                 {position === 0 ? (
-                  <Picture photo={photo} side={SIDE} label={t('editor.cover')} />
+                  <Thumbnail photo={photo} label={t('editor.cover')} />
                 ) : (
                   <Tappable
                     aria-label={t('editor.makeCover', { number: position + 1 })}
                     onPress={() => form.set('photos', [photo, ...without(photo)])}
                   >
-                    <Picture photo={photo} side={SIDE} />
+                    <Thumbnail photo={photo} />
                   </Tappable>
                 )}
                 <IconButton

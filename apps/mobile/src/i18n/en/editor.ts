@@ -30,7 +30,7 @@ export const editor = {
   saveAndNext: 'Save and next',
   draftsDone: 'You have been through all your drafts.',
   backToBox: 'Back to my box',
-  scan: 'Scan a barcode',
   titleHint: 'Or scan the barcode to fill this in.',
+  scan: 'Scan',
   errors: {},
 };

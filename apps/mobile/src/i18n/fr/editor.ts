@@ -32,7 +32,7 @@ export const editor: typeof english = {
   saveAndNext: 'Enregistrer et continuer',
   draftsDone: 'Vous avez parcouru tous vos brouillons.',
   backToBox: 'Retour à ma boîte',
-  scan: 'Scanner un code-barres',
   titleHint: 'Ou scannez le code-barres pour le remplir.',
+  scan: 'Scanner',
   errors: {},
 };

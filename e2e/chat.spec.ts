@@ -1,0 +1,37 @@
+import { chatApi } from '@puzzle-swap/domain/chat';
+import { swapBetween } from '../apps/server/src/testing/community.ts';
+import { field, press, shown } from './support/steps.ts';
+import { expect, test } from './support/test.ts';
+
+test('the composer grows, keeps what is too long, and takes the room that it needs', async ({
+  community,
+  open,
+}) => {
+  const [camille, noe] = [await community.join('Camille'), await community.join('Noé')];
+  const { swap } = await swapBetween(camille, noe);
+  const page = await open(camille, `swaps/${swap.id}`);
+  const composer = field(page, 'Message');
+  const height = async () => (await composer.boundingBox()).height;
+  const oneLine = await height();
+
+  await composer.fill('a'.repeat(2001));
+  await composer.press('Enter');
+  await expect(shown(page, 'Use at most 2,000 characters.')).toBeVisible();
+  await expect(composer).toHaveValue('a'.repeat(2001));
+  await composer.fill('Saturday');
+  await composer.press('Shift+Enter');
+  await composer.pressSequentially('at ten');
+  expect(await height()).toBeGreaterThan(oneLine);
+  await composer.press('Enter');
+  await expect.poll(height).toBe(oneLine);
+  await expect
+    .poll(async () => (await noe.call(chatApi.messages, { params: { id: swap.id } })).items.at(-1))
+    .toMatchObject({ body: 'Saturday\nat ten' });
+
+  // As a phone's keyboard leaves it.
+  await page.setViewportSize({ width: 390, height: 420 });
+  await expect(page.getByRole('button', { name: 'Accept' })).toHaveCount(0);
+  await expect(shown(page, 'at ten')).toBeInViewport();
+  await press(page, /Your turn/);
+  await expect(page.getByRole('button', { name: 'Accept' })).toBeVisible();
+});
