@@ -102,6 +102,10 @@ test.describe('on a bad connection', { tag: '@offline' }, () => {
     await page.goto('');
     await expect(shown(page, BANNER)).toBeVisible();
     await expectPhoto(page, cover);
+    await press(page, /Alpine lake/);
+    await expect(page.getByRole('heading', { name: 'Alpine lake' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'This needs a connection.' })).toBeDisabled();
+    await press(page, 'Back');
     await openTab(page, 'Box');
     await field(page, 'Search').fill('nig');
     await expect(page.getByRole('button', { name: /Corner bakery/ })).toHaveCount(0);
