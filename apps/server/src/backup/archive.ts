@@ -31,9 +31,11 @@ async function* tarBlocks(entries: Entry[], progress: Progress) {
       yield header;
       // No further than the header says: a photo may still be growing.
       if (size > 0) {
-        for await (const chunk of file.createReadStream({ end: size - 1, autoClose: false })) {
+        const content = file.createReadStream({ end: size - 1, autoClose: false });
+        for await (const chunk of content) {
           yield chunk;
-          progress('Packing', index, entries.length);
+          if (name === SQLITE_FILE) progress('Packing the database', content.bytesRead, size);
+          else progress('Packing photos', index, entries.length);
         }
       }
       yield Buffer.alloc((BLOCK - (size % BLOCK)) % BLOCK);

@@ -82,7 +82,7 @@ test('a photo erased in the middle of a backup is left out', async () => {
   const { config } = community.context;
   const photos = globSync('items/*/*', { cwd: config.DATA_DIR });
   const erasePhoto = (step) =>
-    step === 'Packing' && rmSync(join(config.DATA_DIR, photos[0]), { force: true });
+    step === 'Packing the database' && rmSync(join(config.DATA_DIR, photos[0]), { force: true });
   await backUp(config, file, { force: true, progress: erasePhoto });
 
   const target = readConfig(await freshSettings());

@@ -41,12 +41,8 @@ async function* batchesOf(snapshot: Db, table: string): AsyncGenerator<AnyRow[]>
   if (batch.length > 0) yield batch;
 }
 
-/** Foreign keys are checked once, after `work`, so that tables can be filled in any order. */
+/** PostgreSQL cannot be told to wait, so its foreign keys are dropped, then added and checked. */
 async function checkingKeysAfter(transaction: Db, work: () => Promise<void>): Promise<void> {
-  if (!isPostgres(transaction)) {
-    await sql`pragma defer_foreign_keys = on`.execute(transaction);
-    return work();
-  }
   const { rows: keys } = await sql<{ table: string; name: string; definition: string }>`
     select conrelid::regclass::text as table, conname as name, pg_get_constraintdef(oid) as definition
     from pg_constraint join (select oid as namespace, nspname from pg_namespace) as schemas
@@ -61,6 +57,23 @@ async function checkingKeysAfter(transaction: Db, work: () => Promise<void>): Pr
       transaction,
     );
   }
+}
+
+/** One transaction, in which tables can be filled in any order. */
+async function filling(target: Db, work: (transaction: Db) => Promise<void>): Promise<void> {
+  if (isPostgres(target)) {
+    await target
+      .transaction()
+      .execute((transaction) => checkingKeysAfter(transaction, () => work(transaction)));
+    await sql`analyze`.execute(target);
+    return;
+  }
+  // Not merely deferred: SQLite would then search for orphans at each new row.
+  await sql`pragma foreign_keys = off`.execute(target);
+  await target
+    .transaction()
+    .execute(work)
+    .finally(() => sql`pragma foreign_keys = on`.execute(target));
 }
 
 async function countRows(db: Db, tables: TableMetadata[]): Promise<number> {
@@ -84,23 +97,20 @@ export function copyDatabase(source: Db, target: Db, progress: Progress): Promis
     const total = await countRows(snapshot, tables);
     let copied = 0;
 
-    await target.transaction().execute((transaction) =>
-      checkingKeysAfter(transaction, async () => {
-        const empty = sql.raw(isPostgres(target) ? 'truncate' : 'delete from');
-        for (const { name } of tables) await sql`${empty} ${sql.id(name)}`.execute(transaction);
-        for (const { name } of tables) {
-          for await (const rows of batchesOf(snapshot, name)) {
-            await transaction
-              .$extendTables<Record<string, AnyRow>>()
-              .insertInto(name)
-              .values(rows)
-              .execute();
-            copied += rows.length;
-            progress('Copying rows', copied, total);
-          }
+    await filling(target, async (transaction) => {
+      const empty = sql.raw(isPostgres(target) ? 'truncate' : 'delete from');
+      for (const { name } of tables) await sql`${empty} ${sql.id(name)}`.execute(transaction);
+      for (const { name } of tables) {
+        for await (const rows of batchesOf(snapshot, name)) {
+          await transaction
+            .$extendTables<Record<string, AnyRow>>()
+            .insertInto(name)
+            .values(rows)
+            .execute();
+          copied += rows.length;
+          progress('Copying rows', copied, total);
         }
-      }),
-    );
-    if (isPostgres(target)) await sql`analyze`.execute(target);
+      }
+    });
   });
 }
