@@ -9,7 +9,14 @@ const hasChromium = provide(findChromium, 'chromium');
 const databases = hasPostgres ? '' : '--project !postgres';
 const inBrowser = (step: string) => (hasChromium ? [step] : []);
 
-const QUICK = ['lint', 'types', 'imports', `test:server -- ${databases}`, ...inBrowser('test:e2e')];
+const QUICK = [
+  'lint',
+  'types',
+  'imports',
+  `test:server -- ${databases}`,
+  'test:phone',
+  ...inBrowser('test:e2e'),
+];
 const SLOW = ['build:phone', `test:server -- --mode slow ${databases}`];
 
 const failed = (isSlow ? SLOW : QUICK).filter(

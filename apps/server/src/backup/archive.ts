@@ -35,7 +35,7 @@ async function* tarBlocks(entries: Entry[], progress: Progress) {
         for await (const chunk of content) {
           yield chunk;
           if (name === SQLITE_FILE) progress('Packing the database', content.bytesRead, size);
-          else progress('Packing photos', index, entries.length);
+          else if (name !== SECRET_FILE) progress('Packing photos', index, entries.length);
         }
       }
       yield Buffer.alloc((BLOCK - (size % BLOCK)) % BLOCK);

@@ -9,6 +9,7 @@ import { freshSettings, temporaryFolder } from '../testing/process.ts';
 import { communityWith } from '../testing/test.ts';
 import { databaseAt } from '../testing/upgrade.ts';
 import { backUp } from './back-up.ts';
+import { inSnapshot } from './copy-database.ts';
 import { restore } from './restore.ts';
 
 const onPostgres = Boolean(inject('postgresUrl'));
@@ -108,4 +109,18 @@ test('a backup leaves an older database as it is, and restores to today', async 
   expect(await context.db.selectFrom('users').selectAll().execute()).toMatchObject([
     { id: 'u_1', language: 'fr' },
   ]);
+});
+
+test.skipIf(onPostgres)('upkeep does not wait for a backup that is reading', async () => {
+  const community = await communityWith();
+  const member = await community.join();
+  await withDatabase(community.context.config, (db) =>
+    inSnapshot(db, async (snapshot) => {
+      await snapshot.selectFrom('users').select('id').execute();
+      await member.addItem();
+      // If each waited for the lock, together they would outlast the test.
+      for (let run = 0; run < 20; run++) await community.runJobs();
+      expect(await snapshot.selectFrom('items').select('id').execute()).toEqual([]);
+    }),
+  );
 });

@@ -10,7 +10,7 @@ import { temporaryFolder } from '../testing/process.ts';
 const COUNTS_REFUSALS = 'rateLimits';
 
 /** Returns the function that reads every row, and the name of every file, of a community. */
-export async function contentsReader({ context, dataDir }: Community) {
+async function contentsReader({ context, dataDir }: Community) {
   const { db } = context;
   const tables = (await db.introspection.getTables()).filter(
     ({ name }) => name !== COUNTS_REFUSALS,
@@ -36,7 +36,7 @@ export async function contentsReader({ context, dataDir }: Community) {
   };
 }
 
-export const differences = (before, after) =>
+const differences = (before, after) =>
   Object.keys(before).filter((name) => !isDeepStrictEqual(before[name], after[name]));
 
 /** Remembers a community as it is now, so that each attempt starts from the same place. */

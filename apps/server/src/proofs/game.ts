@@ -1,5 +1,6 @@
 import { authApi } from '@puzzle-swap/domain/auth';
-import { isApiError } from '@puzzle-swap/domain/core';
+import { isApiError, PAGE_SIZE } from '@puzzle-swap/domain/core';
+import { itemsApi } from '@puzzle-swap/domain/items';
 import { expect } from 'vitest';
 import type { Community } from '../testing/community.ts';
 import { secretKeepers } from './secrets.ts';
@@ -87,9 +88,32 @@ export async function startGame(community: Community) {
     };
   }
 
+  /** What a member's Table shows is what is listed at this moment, whatever the server has cached. */
+  async function expectFreshTable(step: number) {
+    const viewer = players[step % players.length];
+    const page = await viewer.call(itemsApi.table).catch(unlessRefused);
+    if (!page) return;
+    const blocks = (await rows('blocks')).map(({ blockerId, blockedId }) => [blockerId, blockedId]);
+    const hidden = [viewer.id, ...blocks.filter((pair) => pair.includes(viewer.id)).flat()];
+    const listed = (await rows('items'))
+      .filter(
+        (item) =>
+          item.status === 'swappable' && !item.ownerAbsent && !hidden.includes(item.ownerId),
+      )
+      .sort((a, b) => b.listedAt - a.listedAt || (a.id < b.id ? 1 : -1))
+      .map(({ id, title, city, coverId }) => ({
+        id,
+        title,
+        city,
+        photos: [{ publicId: coverId }],
+      }));
+    expect(page.items).toMatchObject(listed.slice(0, PAGE_SIZE));
+  }
+
   return {
     wait,
     rows,
+    expectFreshTable,
     turnWith,
     /** Whether the move went through. Anything but a refusal or a pass is thrown. */
     play: (move, dice: number[]): Promise<boolean> =>

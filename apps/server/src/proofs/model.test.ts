@@ -29,7 +29,7 @@ test('whatever members do, the community stays consistent and every swap ends', 
     const check = (when) => expectConsistent(db, { now: clock.now(), when });
     try {
       const game = await startGame(community);
-      for (const moves of steps) {
+      for (const [number, moves] of steps.entries()) {
         const played = await Promise.allSettled(
           moves.map(({ name, dice }) => game.play(MOVES[name][1], dice)),
         );
@@ -39,6 +39,7 @@ test('whatever members do, the community stays consistent and every swap ends', 
           if (value) succeeded.set(name, (succeeded.get(name) ?? 0) + 1);
         }
         await check(`after ${moves.map(({ name }) => name).join(' and ')}`);
+        await game.expectFreshTable(number);
       }
       // Everyone falls silent, for longer than the longest chain of reminders and deadlines.
       for (let month = 0; month < 6; month++) {

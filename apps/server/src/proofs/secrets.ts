@@ -25,7 +25,7 @@ export function secretKeepers(community: Community) {
     /** What `text` gives away to this viewer. */
     leaks(text: string, viewer?: { id: string }): string[] {
       const others = [...secrets].flatMap(([id, own]) => (id === viewer?.id ? [] : own));
-      const internals = ['$argon2', '"x":', '"tile":', 'Json":'];
+      const internals = ['$argon2', '"x":', '"tile":', 'evidenceJson', 'previewJson'];
       return [...others, ...internals].filter((secret) => text.includes(secret));
     },
   };
