@@ -21,7 +21,7 @@ type Values = Viewer & { lastTime: number; lastId: string } & Record<`tile${numb
 
 interface Shape {
   filters: TableFilters;
-  shortcut: string | null;
+  shortcut: string | undefined;
   tileCount: number;
   resumes: boolean;
   limit: number;

@@ -21,6 +21,8 @@ import { hasWordStarting } from './words.ts';
 
 /** How many of the newest listings are tried before looking for a shortcut. */
 const TRIAL = 4000;
+/** A shortcut to fewer listings than this is taken without a trial. */
+const FEW = 200;
 /** A shortcut to this many listings is no better than the walk. */
 const TOO_MANY = 10_000;
 
@@ -93,28 +95,32 @@ async function walkFillsPage(db: Db, filters: TableFilters, country: string): Pr
   return (await countUpTo(db, PAGE_SIZE, met)) === PAGE_SIZE;
 }
 
-async function choose(db: Db, filters: TableFilters, country: string): Promise<string | null> {
-  const shortcuts = shortcutsFor(filters, country);
-  if (shortcuts.size === 0) return null;
-  const code = ['barcode', 'setNumber'].find((name) => shortcuts.has(name));
-  if (code) return code;
-  if (await walkFillsPage(db, filters, country)) return null;
-
-  // A word's shortcut tests the other words too, so when only words are asked it leads to few.
-  const { words, brand: _, ...others } = filterConditions(filters, country);
-  const [first = null] = words && !Object.values(others).some(Boolean) ? shortcuts.keys() : [];
-  if (first && shortcuts.size === 1) return first;
-  let best = { name: first, size: TOO_MANY };
+async function smallestUnder(db: Db, limit: number, shortcuts: Map<string, Shortcut>) {
+  let best: { name?: string; size: number } = { size: limit };
   for (const [name, { entries }] of shortcuts) {
     const size = await countUpTo(db, best.size, entries);
     if (size < best.size) best = { name, size };
+    if (size < PAGE_SIZE) break;
   }
   return best.name;
 }
 
-const chosen = new LRUCache<string, { name: string | null }>({ max: 2000, ttl: MINUTE });
+async function choose(db: Db, filters: TableFilters, country: string): Promise<string | undefined> {
+  const shortcuts = shortcutsFor(filters, country);
+  if (shortcuts.size === 0) return undefined;
+  const code = ['barcode', 'setNumber'].find((name) => shortcuts.has(name));
+  const obvious = code ?? (await smallestUnder(db, FEW, shortcuts));
+  if (obvious || (await walkFillsPage(db, filters, country))) return obvious;
 
-/** The name of the shortcut to take, or null for the walk. A stale answer costs only time. */
+  // A word's shortcut tests the other words too, so when only words are asked it leads to few.
+  const { words, brand: _, ...others } = filterConditions(filters, country);
+  const [longestWord] = words && !Object.values(others).some(Boolean) ? shortcuts.keys() : [];
+  return (await smallestUnder(db, TOO_MANY, shortcuts)) ?? longestWord;
+}
+
+const chosen = new LRUCache<string, { name?: string }>({ max: 2000, ttl: MINUTE });
+
+/** The name of the shortcut to take, or undefined for the walk. A stale answer costs only time. */
 export async function chooseShortcut(db: Db, filters: TableFilters, country: string) {
   const key = JSON.stringify([filters, filters.scope === 'country' && country]);
   const known = chosen.get(key);
