@@ -71,6 +71,7 @@ export function PhotoViewer({ photo, photos = [photo], onClose }: PhotoViewerPro
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={t('photos.photo')}
       onRequestClose={onClose}
     >

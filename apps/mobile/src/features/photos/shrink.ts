@@ -3,7 +3,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { Picked } from './launch';
 
 export async function shrink({ uri, width, height }: Picked): Promise<string> {
-  const side = Math.min(PHOTO_LIMITS.fullSide, Math.max(width, height));
+  const side = Math.min(PHOTO_LIMITS.fullSide, Math.max(width, height) || Infinity);
   const resized = ImageManipulator.manipulate(uri).resize(
     width > height ? { width: side } : { height: side },
   );
