@@ -3,6 +3,8 @@ import { findChromium } from './scripts/programs.ts';
 
 export default defineConfig({
   testDir: 'e2e',
+  // Too long for `npm test`: it has its own configuration.
+  testIgnore: 'tour/**',
   fullyParallel: true,
   workers: 2,
   timeout: 60_000,

@@ -70,3 +70,14 @@ test('a guest keeps the language of the last member on this device', async ({
   await expect(shown(page, 'Se connecter')).toBeVisible();
   await expect(page.locator('html')).toHaveAttribute('lang', 'fr');
 });
+
+test('with no share sheet, Share copies the item’s link', async ({ community, open }) => {
+  const item = await (await community.join('Noé')).addItem();
+  const page = await open(await community.join('Camille'), `items/${item.id}`, {
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await page.evaluate(() => delete Navigator.prototype.share);
+  await press(page, 'Share');
+  await expect(page.getByRole('status')).toHaveText('Link copied');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(page.url());
+});

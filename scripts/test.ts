@@ -17,7 +17,11 @@ const QUICK = [
   'test:phone',
   ...inBrowser('test:e2e'),
 ];
-const SLOW = ['build:phone', `test:server -- --mode slow ${databases}`];
+const SLOW = [
+  'build:phone',
+  ...inBrowser('test:screens'),
+  `test:server -- --mode slow ${databases}`,
+];
 
 const failed = (isSlow ? SLOW : QUICK).filter(
   (step) => spawnSync(`npm run --silent ${step}`, { shell: true, stdio: 'inherit' }).status !== 0,

@@ -35,6 +35,9 @@
       #root {
         display: flex;
       }
+      input {
+        text-overflow: ellipsis;
+      }
       /* Two tones show on any ground. Drawn inside, so that no card or list clips it. */
       :focus-visible:not(input, textarea) {
         outline: 2px solid var(--ink);

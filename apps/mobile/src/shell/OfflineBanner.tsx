@@ -8,7 +8,14 @@ export function OfflineBanner() {
   const style = { flexShrink: 0, padding: space.xs, backgroundColor: useColors().ink };
   if (useIsOnline()) return null;
   return (
-    <Text role="alert" variant="label" tone="paper" centered style={style}>
+    <Text
+      role="alert"
+      variant="label"
+      tone="paper"
+      centered
+      maxFontSizeMultiplier={1.3}
+      style={style}
+    >
       {t('common.offline')}
     </Text>
   );

@@ -90,6 +90,8 @@ export function Screen({
       )}
       {scroll ? (
         <ScrollView
+          // So that a page with no control in it still scrolls by keyboard.
+          focusable={Platform.OS === 'web'}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[column, styles.content]}
         >

@@ -56,8 +56,10 @@ export function Sheet({ title, onClose, dirty, footer, children }: SheetProps) {
           onAccessibilityEscape={dismiss}
           style={[styles.sheet, wide ? styles.dialog : margins]}
         >
-          <Row justify="space-between" style={styles.header}>
-            <Text variant="heading">{title}</Text>
+          <Row justify="space-between" align="flex-start" style={styles.header}>
+            <Text variant="heading" numberOfLines={3} style={styles.title}>
+              {title}
+            </Text>
             <IconButton icon={X} label={t('common.close')} onPress={dismiss} />
           </Row>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -135,11 +137,14 @@ const useStyles = makeStyles((colors) => ({
   sheet: {
     flexShrink: 1,
     backgroundColor: colors.paper,
+    // In the dark, the scrim alone hardly sets a sheet apart.
+    boxShadow: `0 0 0 1px ${colors.line}`,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
   dialog: { width: 520, marginBottom: space.xl, borderRadius: radius.sheet },
   header: { paddingLeft: space.lg, paddingRight: space.sm, paddingTop: space.md },
+  title: { marginVertical: space.sm },
   content: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
-  footer: { gap: space.sm, padding: space.lg, paddingTop: space.xs },
+  footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
 }));

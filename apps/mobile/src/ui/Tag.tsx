@@ -25,7 +25,7 @@ export function CountBadge({ count }: { count: number }) {
   if (count === 0) return null;
   return (
     <View style={[styles.count, { backgroundColor }]}>
-      <Text variant="label" tone="card" centered maxFontSizeMultiplier={1.3}>
+      <Text variant="label" tone="card" centered maxFontSizeMultiplier={1.1}>
         {count > 99 ? '99+' : count}
       </Text>
     </View>

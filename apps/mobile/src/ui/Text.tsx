@@ -11,7 +11,14 @@ const variants = StyleSheet.create({
   caption: { fontFamily: fonts.text, fontSize: 12, lineHeight: 16 },
 });
 
-const HEADING_LEVELS: Partial<Record<keyof typeof variants, number>> = { title: 1, heading: 2 };
+// Headings are large already. Doubled like the rest, they would hold one word a line.
+const HEADINGS: Partial<Record<keyof typeof variants, object>> = {
+  title: { role: 'heading', 'aria-level': 1, maxFontSizeMultiplier: 1.3 },
+  heading: { role: 'heading', 'aria-level': 2, maxFontSizeMultiplier: 1.6 },
+};
+
+const LONG_TITLE = 40;
+const longTitle = { fontSize: 24, lineHeight: 30 };
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
@@ -21,14 +28,15 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', tone = 'ink', centered, style, ...props }: TextProps) {
   const color = useColors()[tone];
-  const level = HEADING_LEVELS[variant];
+  const isLong = typeof props.children === 'string' && props.children.length > LONG_TITLE;
   return (
     <NativeText
-      {...(level && { role: 'heading', 'aria-level': level })}
+      {...HEADINGS[variant]}
       {...props}
       style={[
         variants[variant],
-        { color, flexShrink: 1 },
+        { color, flexShrink: 1, minWidth: 0 },
+        variant === 'title' && isLong && longTitle,
         centered && { textAlign: 'center' },
         style,
       ]}
