@@ -5,7 +5,7 @@ import { QueryClient } from '@tanstack/react-query';
 export const CACHE_LIFETIME = 21 * DAY;
 
 /** The server has answered, and asking again would change nothing. */
-export function isRefusal(error: unknown): boolean {
+function isRefusal(error: unknown): boolean {
   return isApiError(error) && error.status < 500;
 }
 

@@ -5,6 +5,7 @@ import { useContactWarning } from '@/features/chat/use-contact-warning';
 import { categoryOptions } from '@/features/items/labels';
 import { Button } from '@/ui/Button';
 import { SingleChoice } from '@/ui/Choices';
+import { ErrorText } from '@/ui/Field';
 import { Row } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
 import { TextField } from '@/ui/TextField';
@@ -20,10 +21,12 @@ interface ItemFormProps {
   dirty?: boolean;
   /** Offers "Save and add another". It is told which button was pressed, ahead of the save. */
   onSaveChoice?(addsAnother: boolean): void;
+  /** Why the server would not take it last time. */
+  refusal?: string;
   children?: ReactNode;
 }
 
-export function ItemForm({ title, form, dirty, onSaveChoice, children }: ItemFormProps) {
+export function ItemForm({ title, form, dirty, refusal, onSaveChoice, children }: ItemFormProps) {
   const { t } = useTranslation();
   const contact = useContactWarning();
 
@@ -53,6 +56,7 @@ export function ItemForm({ title, form, dirty, onSaveChoice, children }: ItemFor
   );
   return (
     <Screen title={title} footer={footer} dirty={dirty}>
+      <ErrorText>{refusal}</ErrorText>
       <PhotosField form={form} />
       <TextField
         {...form.text('title')}

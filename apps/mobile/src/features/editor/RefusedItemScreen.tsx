@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ItemWrite, saveItem } from '@/features/items/save-item';
+import { useFieldErrorText } from '@/i18n/errors';
 import { type Queued, useOutbox, useQueued } from '@/platform/outbox';
 import { goBack, Screen } from '@/ui/Screen';
 import { Empty } from '@/ui/States';
@@ -12,7 +13,7 @@ import { useItemForm } from './use-item-form';
 
 function RefusedForm({ write }: { write: Queued<ItemWrite> }) {
   const { t } = useTranslation();
-  const outbox = useOutbox();
+  const [outbox, textOf] = [useOutbox(), useFieldErrorText()];
   const { input, refusal } = write;
   // An item that was deleted meanwhile can only come back as a new one.
   const edit = refusal?.code === 'not_found' ? undefined : input.edit;
@@ -27,6 +28,7 @@ function RefusedForm({ write }: { write: Queued<ItemWrite> }) {
       title={t(edit ? 'editor.editTitle' : 'editor.newTitle')}
       form={form}
       dirty={form.isDirty}
+      refusal={refusal && textOf(refusal)}
     />
   );
 }
