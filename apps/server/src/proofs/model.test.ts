@@ -20,8 +20,12 @@ const move = fc.record({
 const step = fc.oneof({ arbitrary: fc.tuple(move), weight: 4 }, fc.tuple(move, move, move));
 const story = fc.array(step, { minLength: 100, maxLength: 200, size: 'max' });
 
+function count(tally, name: string) {
+  tally[name] = (tally[name] ?? 0) + 1;
+}
+
 test('whatever members do, the community stays consistent and every swap ends', async () => {
-  const succeeded = new Map<string, number>();
+  const [succeeded, endings] = [{}, {}];
 
   async function playOut(steps) {
     const community = await startCommunity({ DATABASE_URL: await freshDatabaseUrl() });
@@ -36,7 +40,7 @@ test('whatever members do, the community stays consistent and every swap ends', 
         for (const [index, { status, reason, value }] of played.entries()) {
           if (status === 'rejected') throw reason;
           const { name } = moves[index];
-          if (value) succeeded.set(name, (succeeded.get(name) ?? 0) + 1);
+          if (value) count(succeeded, name);
         }
         await check(`after ${moves.map(({ name }) => name).join(' and ')}`);
         await game.expectFreshTable(number);
@@ -47,7 +51,10 @@ test('whatever members do, the community stays consistent and every swap ends', 
         await community.runJobs();
         await check('in silence');
       }
-      expect((await game.rows('swaps')).filter(({ state }) => isOpen(state))).toEqual([]);
+      const swaps = await game.rows('swaps');
+      expect(swaps.filter(({ state }) => isOpen(state))).toEqual([]);
+      for (const { circleId, closeReason } of swaps)
+        count(endings, `${circleId ? 'leg' : 'swap'} ${closeReason}`);
     } finally {
       await community.close();
     }
@@ -60,8 +67,8 @@ test('whatever members do, the community stays consistent and every swap ends', 
     // Shrinking would replay a story hundreds of times, and its races would not repeat.
     endOnFailure: true,
   });
-  if (isSoak) console.log('Moves that went through:', Object.fromEntries(succeeded));
+  if (isSoak) console.log({ succeeded, endings });
   // Races make the rarer moves a matter of luck in a short run.
   const expected = isSoak ? Object.keys(MOVES) : ['request', 'accept', 'deliver', 'say', 'report'];
-  expect(expected.filter((name) => !succeeded.has(name))).toEqual([]);
+  expect(expected.filter((name) => !succeeded[name])).toEqual([]);
 });

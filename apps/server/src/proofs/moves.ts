@@ -220,13 +220,16 @@ export const MOVES: Record<string, [weight: number, (turn: Turn) => Promise<unkn
     9,
     async (turn) => {
       const { swap } = await aSwap(turn, ({ state, circleId }) => circleId && state === 'pending');
-      const [member, id] = [
-        turn.member(swap.requesterId),
-        turn.pick([swap.circleId].filter(Boolean)),
-      ];
-      const { version } = await member.call(circlesApi.get, at({ id }));
-      const action = turn.prefer(['agree', 'decline', 'cancel'], (each) => each === 'agree');
-      await member.call(circlesApi.act, at({ id }, { action, version }));
+      const legs = (await turn.rows('swaps')).filter(
+        (leg) => leg.circleId === (swap.circleId ?? ''),
+      );
+      for (const { requesterId, circleId: id } of turn.pick([[turn.pick(legs)], legs, legs])) {
+        const member = turn.member(requesterId);
+        const { version, allowedActions } = await member.call(circlesApi.get, at({ id }));
+        const action = turn.prefer(['agree', 'decline', 'cancel'], (each) => each === 'agree');
+        if (action === 'agree' && !allowedActions.includes(action)) continue;
+        await member.call(circlesApi.act, at({ id }, { action, version }));
+      }
     },
   ],
 

@@ -3,14 +3,19 @@ import { test as base, inject, onTestFinished } from 'vitest';
 import { randomText } from '../platform/ids.ts';
 import { type Community, startCommunity } from './community.ts';
 
+async function administer(serverUrl: string, statement: string): Promise<void> {
+  const client = new pg.Client(serverUrl);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
 /** A new, empty database when the suite runs on PostgreSQL, and undefined on SQLite. */
 export async function freshDatabaseUrl(): Promise<string | undefined> {
   const serverUrl = inject('postgresUrl');
   if (!serverUrl) return undefined;
   const name = `test_${randomText(10)}`;
-  const client = new pg.Client(serverUrl);
-  await client.connect();
-  await client.query(`create database ${name}`).finally(() => client.end());
+  await administer(serverUrl, `create database ${name}`);
+  onTestFinished(() => administer(serverUrl, `drop database ${name} with (force)`));
   return new URL(name, serverUrl).href;
 }
 
