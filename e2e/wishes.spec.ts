@@ -36,7 +36,7 @@ test('three members go from wishes to a completed circle', async ({ community, o
   }
 
   await openTab(noe, 'Wishes');
-  await expect(shown(noe, 'Inès gives Paris by night')).toBeVisible();
+  await expect(shown(noe, 'Inès gives “Paris by night”')).toBeVisible();
   await press(noe, 'Start this circle');
   await expect(shown(noe, 'Waiting for 2 more members')).toBeVisible();
   await openTab(ines, 'Matches');

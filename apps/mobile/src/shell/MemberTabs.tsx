@@ -94,7 +94,7 @@ const useStyles = makeStyles((colors) => ({
     borderTopWidth: 1,
   },
   barTab: { flex: 1, minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: 2 },
-  badge: { position: 'absolute', top: 2, left: '55%' },
+  badge: { position: 'absolute', top: 2, left: '50%', marginLeft: 6 },
   rail: {
     width: 220,
     gap: space.xs,

@@ -27,9 +27,14 @@ export function BlockedScreen() {
         keyExtractor={(member) => member.id}
         empty={<Empty icon={Ban} message={t('blocks.empty')} />}
         renderItem={({ item }) => (
-          <Row gap="md" style={{ paddingHorizontal: space.lg, paddingVertical: space.sm }}>
+          <Row
+            wrap
+            justify="flex-end"
+            gap="md"
+            style={{ paddingHorizontal: space.lg, paddingVertical: space.sm }}
+          >
             <Avatar name={nameOf(t, item)} url={item.avatarUrl} />
-            <Column fill>
+            <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: 120 }}>
               <Text variant="strong">{nameOf(t, item)}</Text>
             </Column>
             <Button

@@ -13,23 +13,24 @@ import { nameOf, standingOf } from './labels';
 export function MemberRow({ member, compact }: { member: MemberCard; compact?: boolean }) {
   const lines = compact ? 1 : undefined;
   const { t } = useTranslation();
-  return (
-    <Tappable
-      disabled={member.status !== 'active'}
-      onPress={() => router.push(`/users/${member.id}`)}
-    >
-      <Row gap="md">
-        <Avatar name={nameOf(t, member)} url={member.avatarUrl} />
-        <Column fill gap="none">
-          <Text numberOfLines={lines} variant="strong">
-            {nameOf(t, member)}
-          </Text>
-          <Text numberOfLines={lines} variant="small" tone="muted">
-            {standingOf(t, member)}
-          </Text>
-        </Column>
-        {!compact && <Icon glyph={ChevronRight} size={18} tone="muted" />}
-      </Row>
-    </Tappable>
+  const isLive = member.status === 'active';
+  const row = (
+    <Row gap="md">
+      <Avatar name={nameOf(t, member)} url={member.avatarUrl} />
+      <Column fill gap="none">
+        <Text numberOfLines={lines} variant="strong">
+          {nameOf(t, member)}
+        </Text>
+        <Text numberOfLines={lines} variant="small" tone="muted">
+          {standingOf(t, member)}
+        </Text>
+      </Column>
+      {isLive && !compact && <Icon glyph={ChevronRight} size={18} tone="muted" />}
+    </Row>
+  );
+  return isLive ? (
+    <Tappable onPress={() => router.push(`/users/${member.id}`)}>{row}</Tappable>
+  ) : (
+    row
   );
 }

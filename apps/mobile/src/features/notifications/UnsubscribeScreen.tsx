@@ -1,3 +1,4 @@
+import { isApiError } from '@puzzle-swap/domain/core';
 import { notificationsApi } from '@puzzle-swap/domain/notifications';
 import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
@@ -15,10 +16,14 @@ export function UnsubscribeScreen() {
     mutationFn: () => callAsGuest(notificationsApi.unsubscribe, { params: { id, signature } }),
   });
   useEffect(() => mutate(), [mutate]);
+  const isRefused = isApiError(progress.error) && progress.error.status < 429;
   return (
     <Screen title={t('notifications.title')}>
-      {isSuccess ? (
-        <Empty icon={MailX} message={t('notifications.unsubscribed')} />
+      {isSuccess || isRefused ? (
+        <Empty
+          icon={MailX}
+          message={t(isSuccess ? 'notifications.unsubscribed' : 'notifications.badLink')}
+        />
       ) : (
         <Unloaded query={{ ...progress, refetch: mutate }} />
       )}

@@ -47,7 +47,9 @@ export function ItemPicker({ ownerId, wanted = [], value, onChange, ...field }: 
             <Row gap="md">
               <Picture photo={photos[0]} side={48} />
               <Column fill gap="none">
-                <Text variant="strong">{title}</Text>
+                <Text variant="strong" numberOfLines={2}>
+                  {title}
+                </Text>
                 {isWanted(id) && (
                   <Text variant="label" tone="attention">
                     {t('wishes.wantsThis')}

@@ -28,7 +28,12 @@ export function ProposeSheet({ swap, onClose }: { swap: Swap; onClose(): void })
     </>
   );
   return (
-    <Sheet title={t('swaps.actions.propose')} onClose={onClose} footer={footer}>
+    <Sheet
+      title={t('swaps.actions.propose')}
+      dirty={form.isDirty}
+      onClose={onClose}
+      footer={footer}
+    >
       <ItemPicker {...form.control('requestedItemIds')} {...side(swap.ownerId)} />
       <ItemPicker {...form.control('offeredItemIds')} {...side(swap.requesterId)} />
     </Sheet>

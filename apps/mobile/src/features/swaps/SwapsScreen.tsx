@@ -29,6 +29,7 @@ import { messageText, stateOf } from './sentences';
 function SwapRow({ swap }: { swap: Swap }) {
   const { t } = useTranslation();
   const me = useMe();
+  const state = stateOf({ ...swap, shipped: swap.shippedBy.length > 0 });
   const yourTurn = isTurnOf(swap, me.id, swap.partner);
   return (
     <Card style={{ marginBottom: space.sm }} onPress={() => router.push(`/swaps/${swap.id}`)}>
@@ -41,17 +42,19 @@ function SwapRow({ swap }: { swap: Swap }) {
           <Text
             variant="small"
             numberOfLines={1}
-          >{`${nameOf(t, swap.partner)} · ${t(`swaps.states.${stateOf({ ...swap, shipped: swap.shippedBy.length > 0 })}`)}`}</Text>
+          >{`${t(`swaps.states.${state}`)} · ${nameOf(t, swap.partner)}`}</Text>
           <Text variant="small" tone="muted" numberOfLines={1}>
             {isFromBlocked(swap.lastMessage, me)
               ? t('blocks.hidden')
               : messageText(t, swap.lastMessage, swap)}
           </Text>
+          {yourTurn && (
+            <Row style={{ marginTop: space.xs }}>
+              <Tag kind="brand" label={t('swaps.yourTurn')} />
+            </Row>
+          )}
         </Column>
-        <Column gap="xs" align="flex-end">
-          <CountBadge count={swap.unreadCount} />
-          {yourTurn && <Tag kind="brand" label={t('swaps.yourTurn')} />}
-        </Column>
+        <CountBadge count={swap.unreadCount} />
       </Row>
     </Card>
   );

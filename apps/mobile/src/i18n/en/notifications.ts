@@ -23,5 +23,6 @@ export const notifications = {
     reports: 'A new report is waiting',
     decisions: 'A moderator’s decision concerns you',
   },
+  badLink: 'This link is not valid. You can turn off mail from your profile.',
   errors: {},
 };

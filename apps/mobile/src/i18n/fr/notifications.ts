@@ -26,5 +26,6 @@ export const notifications: typeof english = {
     reports: 'Un nouveau signalement vous attend',
     decisions: 'Une décision de la modération vous concerne',
   },
+  badLink: 'Ce lien n’est pas valable. Vous pouvez désactiver les e-mails depuis votre profil.',
   errors: {},
 };
