@@ -48,3 +48,25 @@ test('a new version is offered, not forced', async ({ open }) => {
   await page.evaluate(() => navigator.serviceWorker.register('/app/service-worker.js?next'));
   await Promise.all([page.waitForEvent('load'), press(page, /A new version is ready/)]);
 });
+
+test('when the members’ script cannot be had, the app says so and recovers', async ({
+  community,
+  open,
+}) => {
+  const page = await open(await community.join('Camille'), '../health', {
+    serviceWorkers: 'block',
+  });
+  await page.route('**/signed-in-screens-*', (route) => route.abort());
+  await page.goto('box');
+  await expect(page.getByRole('alert')).toContainText('Something went wrong');
+  await page.unrouteAll();
+  await press(page, 'Retry');
+  await expect(shown(page, 'My box')).toBeVisible();
+});
+
+test('the theme follows the device while the app is open', async ({ open }) => {
+  const page = await open(null);
+  await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(251, 247, 240)');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(25, 22, 18)');
+});

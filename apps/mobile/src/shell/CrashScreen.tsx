@@ -6,9 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { Button } from '@/ui/Button';
 import { Empty } from '@/ui/States';
+import { Themed } from '@/ui/Themed';
 import { useColors } from '@/ui/theme';
 
-export function CrashScreen({ retry }: ErrorBoundaryProps) {
+function Apology({ retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
   useEffect(() => SplashScreen.hide(), []);
   // In a browser the cause may be a screen's script that a new version has replaced.
@@ -21,3 +22,9 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
     </View>
   );
 }
+
+export const CrashScreen = (props: ErrorBoundaryProps) => (
+  <Themed>
+    <Apology {...props} />
+  </Themed>
+);

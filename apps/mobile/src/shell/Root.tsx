@@ -11,6 +11,7 @@ import { AccountProvider } from '@/platform/account';
 import { followDevice } from '@/platform/network';
 import { restoreServerUrl } from '@/platform/server-address';
 import { restoreSession, useSession } from '@/platform/session';
+import { Themed } from '@/ui/Themed';
 import { fonts } from '@/ui/theme';
 import { Frame } from './Frame';
 import { useLinkAfterSignIn } from './links';
@@ -21,9 +22,9 @@ void SplashScreen.preventAutoHideAsync();
 
 async function restoreDevice(): Promise<void> {
   await Promise.allSettled([restoreServerUrl(), restoreLanguage()]);
-  await restoreSession();
-  // A failure shows when a route asks for its screen.
-  if (useSession.getState().me) await loadSignedInScreens().catch(() => undefined);
+  // With storage that cannot be read, the member can still sign in.
+  await restoreSession().catch(console.warn);
+  if (useSession.getState().me) await loadSignedInScreens();
 }
 
 function audienceOf(me: Me | null) {
@@ -58,6 +59,7 @@ function Routes({ me }: { me: Me | null }) {
 export function Root() {
   const me = useSession((session) => session.me);
   const [restored, setRestored] = useState(false);
+  const [failure, setFailure] = useState<unknown>();
   const [fontsLoaded, fontsFailed] = useFonts({
     [fonts.heading]: Fraunces_600SemiBold,
     [fonts.text]: Figtree_400Regular,
@@ -65,15 +67,18 @@ export function Root() {
   });
   const language = me?.language;
 
-  useEffect(() => void restoreDevice().finally(() => setRestored(true)), []);
+  useEffect(() => void restoreDevice().then(() => setRestored(true), setFailure), []);
   useEffect(() => language && setLanguage(language), [language]);
 
+  if (failure) throw failure;
   if (!restored || !(fontsLoaded || fontsFailed)) return null;
   return (
     <AccountProvider key={me?.id} me={me}>
-      <Frame>
-        <Routes me={me} />
-      </Frame>
+      <Themed>
+        <Frame>
+          <Routes me={me} />
+        </Frame>
+      </Themed>
     </AccountProvider>
   );
 }

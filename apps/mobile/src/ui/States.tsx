@@ -10,7 +10,7 @@ import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
 import { makeStyles, radius, space, useColors } from './theme';
 
-export function Loading() {
+function Loading() {
   const { t } = useTranslation();
   return (
     <View style={useStyles().state}>

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 const light = {
   paper: '#FBF7F0',
@@ -43,8 +44,10 @@ export const fonts = { heading: 'Fraunces', text: 'Figtree', strong: 'FigtreeSem
 export const TOUCH_TARGET = 44;
 export const COLUMN_WIDTH = 680;
 
+export const IsDark = createContext(false);
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? dark : light;
+  return use(IsDark) ? dark : light;
 }
 
 /** On a wide screen the tabs become a side rail and sheets become dialogs. */
