@@ -181,3 +181,39 @@ test('a HEIC photo, which this browser cannot draw, shows once it is uploaded', 
   const image = page.locator('img[src*="/photos/"]');
   await expect.poll(() => image.evaluate((img) => img.naturalWidth)).toBeGreaterThan(0);
 });
+
+test('a covered Table loads nothing more, and is found where it was left', async ({
+  community,
+  open,
+}) => {
+  const camille = await community.join('Camille');
+  const photos = [await camille.upload()];
+  for (let number = 1; number <= 70; number++)
+    await camille.addItem({ photos, title: `No. ${number}.` });
+  const page = await open(await community.join('Noé'), '', { serviceWorkers: 'block' });
+  const cursors = [];
+  page.on('request', (request) => request.url().includes('cursor=') && cursors.push(request.url()));
+  await page.getByText('No. 70.').hover();
+  await page.mouse.wheel(0, 800);
+  const card = page.getByRole('button', { name: /No\. 62\./ });
+  await expect(card).toBeInViewport({ ratio: 1 });
+  const place = await card.boundingBox();
+
+  await card.click();
+  await expect(shown(page, 'Request swap')).toBeVisible();
+  // Something that must not happen has no event to wait for.
+  await page.waitForTimeout(1500);
+  expect(await page.locator('img').count()).toBeLessThan(25);
+  await press(page, 'Back');
+  await expect.poll(() => card.boundingBox()).toEqual(place);
+  await openTab(page, 'Box');
+  await openTab(page, 'Table');
+  await expect.poll(() => card.boundingBox()).toEqual(place);
+  expect(cursors).toEqual([]);
+
+  await card.hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 700);
+    await expect(page.getByText('No. 45.')).toBeVisible({ timeout: 300 });
+  }).toPass();
+});

@@ -1,7 +1,17 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { createContext, type ReactElement, use, useEffect, useMemo, useRef, useState } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import {
+  Activity,
+  createContext,
+  type ReactElement,
+  use,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { Platform, View, type ViewProps } from 'react-native';
 import { Unloaded } from './States';
 
 interface PagedListProps<Row> extends FlashListProps<Row> {
@@ -69,28 +79,32 @@ export function PagedList<Row>({ query, empty, topic, data, ...props }: PagedLis
   // The last search's rows stand in while the next loads, but must not pass for its answer.
   const isUnloaded = !query.data || (query.isPlaceholderData && isPaused);
   const rows = isUnloaded && query.isPlaceholderData ? undefined : shown;
+  // A browser gives a covered screen no size, so FlashList would find room for every row there is.
+  const isCovered = !useIsFocused() && Platform.OS === 'web';
   const rowCount = useRef(0);
   rowCount.current = rows?.length ?? 0;
   return (
-    <RowCount value={rowCount}>
-      <FlashList
-        ref={list}
-        data={rows}
-        CellRendererComponent={Cell}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={() => isFilling || setWantedPast(length)}
-        onEndReachedThreshold={1}
-        onRefresh={refresh}
-        refreshing={pulled && !isPaused}
-        ListEmptyComponent={isFilling ? null : isUnloaded ? <Unloaded query={query} /> : empty}
-        ListFooterComponent={
-          hasNextPage && !isFilling ? (
-            <Unloaded query={{ error, isPaused, refetch: fetchNextPage }} />
-          ) : null
-        }
-        {...props}
-      />
-    </RowCount>
+    <Activity mode={isCovered ? 'hidden' : 'visible'}>
+      <RowCount value={rowCount}>
+        <FlashList
+          ref={list}
+          data={rows}
+          CellRendererComponent={Cell}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          onEndReached={() => isFilling || setWantedPast(length)}
+          onEndReachedThreshold={1}
+          onRefresh={refresh}
+          refreshing={pulled && !isPaused}
+          ListEmptyComponent={isFilling ? null : isUnloaded ? <Unloaded query={query} /> : empty}
+          ListFooterComponent={
+            hasNextPage && !isFilling ? (
+              <Unloaded query={{ error, isPaused, refetch: fetchNextPage }} />
+            ) : null
+          }
+          {...props}
+        />
+      </RowCount>
+    </Activity>
   );
 }
