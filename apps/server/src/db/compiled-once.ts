@@ -17,7 +17,7 @@ const MAX_SHAPES = 500;
  * For a query that runs so often that building it would cost more than running it. `build` runs
  * once for each `shape`, and must only pass its `values` on as parameters, never look at them.
  */
-export function compiledByShape<
+export function compiledOnce<
   Values extends Record<keyof Values, string | number>,
   R,
   Shape = void,
@@ -32,7 +32,7 @@ export function compiledByShape<
     const found = known.get(key);
     if (found) return found;
     const query = build(db, slots, shape).compile();
-    // SQLite plans again whenever a bare parameter might match a partial index. A sign hides it.
+    // SQLite plans again on every call if it could use a parameter's value. A sign hides that.
     const compiled = isPostgres(db) ? query : { ...query, sql: query.sql.replaceAll('?', '+?') };
     byDialect.set(adapter, known.set(key, compiled));
     return compiled;
@@ -45,10 +45,4 @@ export function compiledByShape<
     );
     return (await db.executeQuery<R>({ ...compiled, parameters })).rows;
   };
-}
-
-/** The same for a query with one shape and one parameter. */
-export function compiledOnce<R>(build: (db: Db, parameter: string) => Compilable<R>) {
-  const run = compiledByShape((db, { parameter }: { parameter: string }) => build(db, parameter));
-  return (db: Db, parameter: string) => run(db, { parameter });
 }

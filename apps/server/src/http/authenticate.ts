@@ -21,7 +21,7 @@ export function hasCompleteProfile(user: Pick<Row<'users'>, 'displayName' | 'geo
   return user.displayName !== '' && user.geohash5 !== '';
 }
 
-function callerQuery(db: Db, sessionId: string) {
+function callerQuery(db: Db, { sessionId }: { sessionId: string }) {
   return db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
@@ -34,7 +34,7 @@ const findCallers = compiledOnce(callerQuery);
 
 /** Reads the sign-in afresh, so that sign-out, suspension and deletion bite on the next call. */
 export async function authorize(db: Db, sessionId: string, access: Access): Promise<Caller> {
-  const [caller] = await findCallers(db, sessionId);
+  const [caller] = await findCallers(db, { sessionId });
   if (!caller || caller.status === 'deleting') throw errors.unauthenticated();
   if (access === 'account') return caller;
   if (caller.status === 'suspended') throw memberErrors.suspended();

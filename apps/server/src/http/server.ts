@@ -1,3 +1,5 @@
+import { IncomingMessage, ServerResponse } from 'node:http';
+import { Socket } from 'node:net';
 import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
@@ -27,6 +29,14 @@ const CONTENT_SECURITY = {
   // A club's local network has no HTTPS to upgrade to.
   'upgrade-insecure-requests': null,
 };
+
+/** Asked of helmet once: they are the same for every reply. */
+function securityHeaders() {
+  const request = new IncomingMessage(new Socket());
+  const response = new ServerResponse(request);
+  helmet({ contentSecurityPolicy: { directives: CONTENT_SECURITY } })(request, response, () => {});
+  return { ...response.getHeaders() };
+}
 
 function readJsonWithZod(app: FastifyInstance): void {
   const parse = app.getDefaultJsonParser('error', 'error');
@@ -79,11 +89,11 @@ export async function createHttpServer(
   ignoreForms(app);
   logRequests(app, context);
 
-  // Built once: Fastify's own plugin for helmet rebuilds it on every request.
-  const secure = helmet({ contentSecurityPolicy: { directives: CONTENT_SECURITY } });
-  app.addHook('onRequest', (request, response, done) =>
-    secure(request.raw, response.raw, () => done()),
-  );
+  const secure = securityHeaders();
+  app.addHook('onRequest', (_, response, done) => {
+    response.headers(secure);
+    done();
+  });
   await app.register(rateLimit, { global: false });
   await app.register(cookie, { hook: false });
   await app.register(multipart);

@@ -17,6 +17,11 @@ export function queryWords(search: string): string[] {
     .slice(0, SEARCH_LIMITS.words);
 }
 
+/** The same test as the server's queries make, for ruling an item out without asking. */
+export function answersSearch(search: string, words: string[]): boolean {
+  return queryWords(search).every((start) => words.some((word) => word.startsWith(start)));
+}
+
 export function itemWords(item: {
   title: string;
   brand: string | null;

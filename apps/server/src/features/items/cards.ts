@@ -1,4 +1,4 @@
-import { distanceBand, type Point } from '@puzzle-swap/domain/places';
+import { DISTANCE_BANDS, distanceBand, type Point } from '@puzzle-swap/domain/places';
 import { LRUCache } from 'lru-cache';
 import { oneOf } from '../../db/one-of.ts';
 import type { Read } from '../../kernel/context.ts';
@@ -15,7 +15,14 @@ interface WrittenCard extends Point {
  * Everyone's first pages show much the same listings, so their JSON is written once. Which of them
  * a member may see is never remembered: the database names each one, with its revision, every time.
  */
-const written = new LRUCache<string, WrittenCard>({ max: 20_000 });
+const written = new LRUCache<string, WrittenCard>({ max: 40_000 });
+
+const CLOSINGS = Object.fromEntries(DISTANCE_BANDS.map((band) => [band, `"${band}"}`]));
+
+function remembered({ id, revision }: Listing): WrittenCard | undefined {
+  const card = written.peek(id);
+  return card?.revision === revision ? card : undefined;
+}
 
 async function writeCards(read: Read, ids: string[]): Promise<Map<string, WrittenCard>> {
   const rows = await read.db
@@ -26,7 +33,8 @@ async function writeCards(read: Read, ids: string[]): Promise<Map<string, Writte
   const cards = new Map<string, WrittenCard>();
   for (const row of rows.filter(({ status }) => status === 'swappable')) {
     const { revision, x, y, z } = row;
-    const opening = `${JSON.stringify(cardContent(read, row)).slice(0, -1)},"distanceBand":`;
+    // Joined, it is one flat string, which takes less room than the pieces would.
+    const opening = [JSON.stringify(cardContent(read, row)).slice(0, -1), '"distanceBand":'].join();
     const card = { revision, opening, x, y, z };
     cards.set(row.id, card);
     written.set(row.id, card);
@@ -36,15 +44,15 @@ async function writeCards(read: Read, ids: string[]): Promise<Map<string, Writte
 
 /** The listings' cards as a JSON array, less any that has just left the table. */
 export async function cardsAsJson(read: Read, viewer: Point, listings: Listing[]): Promise<string> {
-  const known = listings.map(({ id, revision }) => {
-    const card = written.get(id);
-    return card?.revision === revision ? card : undefined;
-  });
-  const missing = listings.filter((_, at) => !known[at]).map(({ id }) => id);
-  const fresh = missing.length > 0 ? await writeCards(read, missing) : undefined;
-  const cards = listings.flatMap(({ id }, at) => {
-    const card = known[at] ?? fresh?.get(id);
-    return card ? `${card.opening}"${distanceBand(viewer, card)}"}` : [];
-  });
-  return `[${cards}]`;
+  let cards = listings.map(remembered);
+  if (cards.includes(undefined)) {
+    const missing = listings.filter((_, at) => !cards[at]).map(({ id }) => id);
+    const fresh = await writeCards(read, missing);
+    cards = listings.map(({ id }, at) => cards[at] ?? fresh.get(id));
+  }
+  let json = '';
+  for (const card of cards) {
+    if (card) json += (json && ',') + card.opening + CLOSINGS[distanceBand(viewer, card)];
+  }
+  return `[${json}]`;
 }

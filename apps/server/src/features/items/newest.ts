@@ -1,7 +1,7 @@
 import type { TableFilters } from '@puzzle-swap/domain/items';
 import { cellCentre, nearTiles } from '@puzzle-swap/domain/places';
 import { type RawBuilder, sql } from 'kysely';
-import { compiledByShape } from '../../db/compiled-once.ts';
+import { compiledOnce } from '../../db/compiled-once.ts';
 import type { Position } from '../../db/paging.ts';
 import type { Db, Row } from '../../db/tables/index.ts';
 import {
@@ -64,7 +64,7 @@ function takeShortcut(db: Db, values: Values, { filters, shortcut }: Shape, resu
     where ${allOf(resume, sql`${revision} is not null`)}`;
 }
 
-const findNewest = compiledByShape((db, values: Values, shape: Shape) => {
+const findNewest = compiledOnce((db, values: Values, shape: Shape) => {
   const resume: Condition | undefined = shape.resumes
     ? sql`("listedAt", id) < (${values.lastTime}, ${values.lastId})`
     : undefined;

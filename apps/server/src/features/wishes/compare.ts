@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { answersSearch, itemWords } from '@puzzle-swap/domain/items';
 import { oneOf } from '../../db/one-of.ts';
 import type { Db, Row } from '../../db/tables/index.ts';
 import type { Context } from '../../kernel/context.ts';
@@ -8,7 +9,7 @@ import { anchorsMetBy } from './anchors.ts';
 import { addHits, storedFilters, trimHits } from './hits.ts';
 
 /** How many wishes one transaction takes on, so that a popular listing stalls nobody. */
-const CHUNK = 25;
+const CHUNK = 10;
 
 /** The loose wishes that a listing might meet, and those that it met before it changed. */
 function candidatesFor(db: Db, item: Row<'items'>) {
@@ -43,7 +44,11 @@ function candidatesFor(db: Db, item: Row<'items'>) {
 /** Brings every loose wish in line with one listing, and alerts those that it newly meets. */
 export async function compareWithWishes(context: Context, item: Row<'items'>): Promise<void> {
   const { db } = context;
-  const candidates = await candidatesFor(db, item);
+  const words = itemWords(item);
+  // Most share one word with the listing and not their others, which needs no query to see.
+  const candidates = (await candidatesFor(db, item)).filter(
+    (wish) => wish.wasMet || answersSearch(storedFilters(wish).q ?? '', words),
+  );
   for (let start = 0; start < candidates.length; start += CHUNK) {
     const [gained, lost]: [string[], string[]] = [[], []];
     for (const wish of candidates.slice(start, start + CHUNK)) {
