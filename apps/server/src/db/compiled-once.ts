@@ -17,11 +17,9 @@ const MAX_SHAPES = 500;
  * For a query that runs so often that building it would cost more than running it. `build` runs
  * once for each `shape`, and must only pass its `values` on as parameters, never look at them.
  */
-export function compiledOnce<
-  Values extends Record<keyof Values, string | number>,
-  R,
-  Shape = void,
->(build: (db: Db, values: Values, shape: Shape) => Compilable<R>) {
+export function compiledOnce<Values extends Record<keyof Values, string | number>, R, Shape = void>(
+  build: (db: Db, values: Values, shape: Shape) => Compilable<R>,
+) {
   const slots = new Proxy({} as Values, { get: (_, name) => new Slot(String(name)) });
   const byDialect = new WeakMap<object, LRUCache<string, CompiledQuery<R>>>();
 

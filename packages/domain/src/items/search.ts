@@ -27,5 +27,8 @@ export function itemWords(item: {
   brand: string | null;
   setNumber: string | null;
 }): string[] {
-  return [...new Set(foldedWords([item.title, item.brand, item.setNumber].join(' ')))];
+  const text = [item.title, item.brand, item.setNumber].join(' ');
+  // "Spider-Man" is also "spiderman", and "1,000" is also "1000".
+  const joined = text.replace(/(?<=[\p{L}\p{N}])[-'’.,](?=[\p{L}\p{N}])/gu, '');
+  return [...new Set(foldedWords(`${text} ${joined}`))];
 }

@@ -32,6 +32,7 @@ export function UndoButton({ record, onUndone }: { record: Import; onUndone?(): 
           title={t('imports.undoTitle')}
           message={t('imports.undoMessage', { name: record.fileName })}
           confirmLabel={t('imports.undoConfirm')}
+          cancelLabel={t('swaps.notNow')}
           busy={undo.isPending}
           error={undo.error ? errorText(undo.error) : undefined}
           onConfirm={() => undo.mutate({ params: { id: record.id } }, { onSuccess: finish })}

@@ -1,4 +1,4 @@
-import { foldedWords } from '@puzzle-swap/domain/core';
+import { itemWords } from '@puzzle-swap/domain/items';
 import { type Kysely, sql } from 'kysely';
 import { addColumns } from './add-columns.ts';
 import {
@@ -26,7 +26,7 @@ interface StoredItem {
 /** Until now an item had no brand or set number, so its words are those of its title. */
 async function indexTitles(db: Kysely<unknown>, stored: StoredItem[]): Promise<void> {
   const items = stored.map((item) => {
-    const list = [...new Set(foldedWords(item.title))];
+    const list = itemWords({ title: item.title, brand: null, setNumber: null });
     return { ...item, list, words: list.map((word) => ` ${word}`).join('') };
   });
   await sql`with titles (id, words) as (

@@ -1,15 +1,15 @@
-import { setImmediate } from 'node:timers/promises';
 import { errors, MINUTE } from '@puzzle-swap/domain/core';
 import { hasTitleColumn, importErrors } from '@puzzle-swap/domain/imports';
 import type { Updateable } from 'kysely';
 import type { Tables } from '../../db/tables/index.ts';
 import type { Context, Write } from '../../kernel/context.ts';
+import { thenGiveWay } from '../../platform/give-way.ts';
 import { randomText } from '../../platform/ids.ts';
 import { draftRow } from '../items/columns.ts';
 import { getUser } from '../members/queries.ts';
 import { type WantedRow, wishesImported } from './events.ts';
 import { planAgain } from './preview.ts';
-import type { Plan } from './reading/plan.ts';
+import type { Plan, PlannedDraft } from './reading/plan.ts';
 import { getOwnImport, type ImportRow, importPath, previewOf } from './records.ts';
 import { removeUntouched } from './undo.ts';
 
@@ -18,7 +18,7 @@ import { removeUntouched } from './undo.ts';
  * out those of an import that is still `writing`, so they all appear with its last commit.
  */
 
-const BATCH = 100;
+const BATCH = 50;
 /** A writer silent for this long has died with its server. */
 const WRITER_LEASE = 2 * MINUTE;
 
@@ -63,13 +63,16 @@ async function advance(write: Write, claim: ImportRow, changes: Updateable<Table
 }
 
 async function writeBatch(write: Write, claim: ImportRow, drafts: Plan['drafts'], from: number) {
-  const batch = drafts.slice(from, from + BATCH);
+  const batch = drafts.slice(from, from + BATCH).map((json): PlannedDraft => JSON.parse(json));
   await advance(write, claim, { itemCount: drafts.length, writtenCount: from + batch.length });
   const owner = await getUser(write.db, claim.ownerId);
   if (owner.status !== 'active') throw errors.forbidden();
+  const idStart = `it_${randomText(13)}`;
   // Each a millisecond older than the last, so that the Box shows them in the file's order.
   const rows = batch.map(({ importKey, ...draft }, index) => ({
     ...draftRow(owner, draft, claim.updatedAt - 1 - from - index),
+    // Neighbouring ids share pages of the index, where random ones would each dirty their own.
+    id: idStart + (from + index).toString(36).padStart(3, '0'),
     importId: claim.id,
     importKey,
   }));
@@ -97,8 +100,7 @@ export async function writeDrafts(
     await removeUntouched(context, id, (write) => advance(write, claim, {}));
     const { drafts, wanted } = await planAgain(context, claim);
     for (let from = 0; from < drafts.length; from += BATCH) {
-      await context.write((write) => writeBatch(write, claim, drafts, from));
-      await setImmediate();
+      await thenGiveWay(() => context.write((write) => writeBatch(write, claim, drafts, from)));
     }
     return { claim, itemCount: drafts.length, wanted };
   } catch (error) {

@@ -117,7 +117,7 @@ test.for(['en', 'fr'])(
     const fields = [
       { title: '=1+1;@A1,+2', brand: "'=quoted", description: 'Été, "bagged"\n- poster\n-1' },
       { title: 'Total', category: 'brick_set', setNumber: '6200-2', barcode: '036000291452' },
-      { condition: 'missing_pieces', missingNote: 'None of the edge', delivery: 'both' },
+      { condition: 'missing_pieces', title: '1-2-3', missingNote: '1/2', delivery: 'both' },
       { category: 'board_game', pieceCount: null, gameLanguage: 'none', condition: 'new_sealed' },
       { smokeFree: true, petFree: true, delivery: 'meet', condition: 'like_new' },
     ];

@@ -1,10 +1,10 @@
-import { setImmediate } from 'node:timers/promises';
 import { DAY } from '@puzzle-swap/domain/core';
 import { importErrors } from '@puzzle-swap/domain/imports';
 import type { Context, Write } from '../../kernel/context.ts';
+import { thenGiveWay } from '../../platform/give-way.ts';
 import { getOwnImport, importPath } from './records.ts';
 
-const BATCH = 200;
+const BATCH = 100;
 const PREVIEW_LIFETIME = DAY;
 
 /** An untouched draft has no photo and is in no swap. `check` runs in each batch's transaction. */
@@ -13,17 +13,19 @@ export async function removeUntouched(
   importId: string,
   check?: (write: Write) => Promise<unknown>,
 ): Promise<number> {
-  for (let total = 0; ; await setImmediate()) {
-    const removed = await context.write(async (write) => {
-      await check?.(write);
-      const untouched = write.db
-        .selectFrom('items')
-        .select('id')
-        .where('importId', '=', importId)
-        .whereRef('updatedAt', '=', 'createdAt')
-        .limit(BATCH);
-      return write.db.deleteFrom('items').where('id', 'in', untouched).returning('id').execute();
-    });
+  async function removeBatch(write: Write) {
+    await check?.(write);
+    const untouched = write.db
+      .selectFrom('items')
+      .select('id')
+      .where('importId', '=', importId)
+      .whereRef('updatedAt', '=', 'createdAt')
+      .limit(BATCH);
+    return write.db.deleteFrom('items').where('id', 'in', untouched).returning('id').execute();
+  }
+
+  for (let total = 0; ; ) {
+    const removed = await thenGiveWay(() => context.write(removeBatch));
     total += removed.length;
     if (removed.length < BATCH) return total;
   }

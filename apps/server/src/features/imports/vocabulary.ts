@@ -45,24 +45,26 @@ export const CATEGORY_TERMS: Terms<Category> = {
 };
 
 export const CONDITION_TERMS: Terms<Condition> = {
-  new_sealed: 'New, sealed|Neuf, scellé|new|sealed|unopened|misb|nisb|neuf|neuve|scellé|blister',
+  new_sealed:
+    'New, sealed|Neuf, scellé|new|sealed|unopened|misb|nisb|neuf|neuve|scellé|blister|never opened|jamais ouvert|non ouvert',
   like_new:
     'Like new|Comme neuf|as new|nearly new|almost new|mint|excellent|comme neuve|quasi neuf|presque neuf|état neuf|parfait',
   complete_used:
-    'Complete, used|Complet, déjà utilisé|complete|used|good|no missing pieces|no pieces missing|none missing|complet|bon|occasion|utilisé|tbe|aucune pièce manquante|sans pièce manquante|pas de pièce manquante',
+    'Complete, used|Complet, déjà utilisé|complete|used|good|no missing pieces|no pieces missing|none missing|nothing missing|0 missing|ne manque rien|rien ne manque|aucun manque|complet|bon|occasion|utilisé|tbe|aucune pièce manquante|sans pièce manquante|pas de pièce manquante',
   missing_pieces:
     'Missing pieces|Pièces manquantes|missing|incomplete|not complete|manque|manquant|manquante|incomplet|pas complet|non complet',
 };
 
 export const LANGUAGE_TERMS: Terms<GameLanguage> = {
-  en: 'English|Anglais|en',
-  fr: 'French|Français|fr|vf',
-  de: 'German|Allemand|de',
-  es: 'Spanish|Espagnol|es',
-  it: 'Italian|Italien|it',
-  nl: 'Dutch|Néerlandais|nl',
-  pt: 'Portuguese|Portugais|pt',
-  other: 'Other|Autre',
+  en: 'English|Anglais|anglaise|eng',
+  fr: 'French|Français|française|vf',
+  de: 'German|Allemand|allemande',
+  es: 'Spanish|Espagnol|espagnole',
+  it: 'Italian|Italien|italienne',
+  nl: 'Dutch|Néerlandais|néerlandaise',
+  pt: 'Portuguese|Portugais|portugaise',
+  other:
+    'Other|Autre|polish|czech|swedish|danish|finnish|norwegian|russian|greek|hungarian|japanese|chinese|korean',
   none: 'No text|Sans texte',
 };
 
@@ -73,16 +75,17 @@ export const DELIVERY_TERMS: Terms<Delivery> = {
 };
 
 export const STATUS_TERMS: Terms<ItemStatus | 'wanted'> = {
-  swappable: 'Swappable|À échanger',
-  kept: 'Kept|Je garde',
+  swappable: 'Swappable|À échanger|for swap|for trade|to be swapped|pour échange|à l’échange',
+  kept: 'Kept|Je garde|keep|owned|completed|done|in progress|waiting list|to do|possédé|terminé|fait|en cours|à faire',
   in_swap: 'In swap|En cours d’échange',
   swapped:
-    'Swapped|Échangé|traded|sold|donated|given away|gave away|previously owned|borrowed|vendu|donné|emprunté',
+    'Swapped|Échangé|traded|sold|donated|given away|gave away|previously owned|borrowed|échangée|vendu|vendue|donné|donnée|emprunté|empruntée',
   hidden: 'Hidden|Masqué',
-  wanted: 'Wanted|Recherché|wish list|wishlist|wish|want|to buy|souhait|souhaité|envie|à acheter',
+  wanted:
+    'Wanted|Recherché|wish list|wishlist|wish|want|to buy|souhait|souhaité|souhaitée|recherchée|envie|à acheter',
 };
 
 export const ANSWER_TERMS: Terms<'yes' | 'no'> = {
   yes: 'Yes|Oui|y|o|x|true|vrai|✓|✔|☑',
-  no: 'No|Non|n|false|faux|none|aucun|aucune',
+  no: 'No|Non|n|false|faux|none|nil|not yet|aucun|aucune|ras|néant|pas encore|☐|✗',
 };

@@ -19,6 +19,7 @@ test('search goes by the starts of words, on the Table and in the Box', async ({
     ['giv RAV', [summer]],
     ['1025', [mill]],
     ['10255-1', [mill]],
+    ['lile', [heart]],
     ['verny', []],
     ['ete coeur', []],
     ['%_', [heart, mill, summer]],

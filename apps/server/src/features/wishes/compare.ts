@@ -1,8 +1,8 @@
-import { setImmediate } from 'node:timers/promises';
 import { answersSearch, itemWords } from '@puzzle-swap/domain/items';
 import { oneOf } from '../../db/one-of.ts';
 import type { Db, Row } from '../../db/tables/index.ts';
 import type { Context } from '../../kernel/context.ts';
+import { thenGiveWay } from '../../platform/give-way.ts';
 import { matchingItems } from '../items/matching.ts';
 import { alertOf } from './alerts.ts';
 import { anchorsMetBy } from './anchors.ts';
@@ -41,36 +41,38 @@ function candidatesFor(db: Db, item: Row<'items'>) {
     .execute();
 }
 
+type Candidate = Awaited<ReturnType<typeof candidatesFor>>[number];
+
+async function compareChunk(context: Context, item: Row<'items'>, wishes: Candidate[]) {
+  const [gained, lost]: [string[], string[]] = [[], []];
+  for (const wish of wishes) {
+    const isMet = await matchingItems(context.db, wish, storedFilters(wish))
+      .select('items.id')
+      .where('items.id', '=', item.id)
+      .executeTakeFirst();
+    if (Boolean(isMet) !== Boolean(wish.wasMet)) (isMet ? gained : lost).push(wish.wishId);
+  }
+  if (gained.length + lost.length === 0) return;
+  await context.write(async (write) => {
+    await write.db
+      .deleteFrom('wishHits')
+      .where('itemId', '=', item.id)
+      .where(oneOf(write.db, 'wishId', lost))
+      .execute();
+    for (const { wishId, userId } of await addHits(write.db, gained, [item.id])) {
+      await trimHits(write.db, wishId);
+      await alertOf(write, userId, item);
+    }
+  });
+}
+
 /** Brings every loose wish in line with one listing, and alerts those that it newly meets. */
 export async function compareWithWishes(context: Context, item: Row<'items'>): Promise<void> {
-  const { db } = context;
   const words = itemWords(item);
   // Most share one word with the listing and not their others, which needs no query to see.
-  const candidates = (await candidatesFor(db, item)).filter(
+  const candidates = (await thenGiveWay(() => candidatesFor(context.db, item))).filter(
     (wish) => wish.wasMet || answersSearch(storedFilters(wish).q ?? '', words),
   );
-  for (let start = 0; start < candidates.length; start += CHUNK) {
-    const [gained, lost]: [string[], string[]] = [[], []];
-    for (const wish of candidates.slice(start, start + CHUNK)) {
-      const isMet = await matchingItems(db, wish, storedFilters(wish))
-        .select('items.id')
-        .where('items.id', '=', item.id)
-        .executeTakeFirst();
-      if (Boolean(isMet) !== Boolean(wish.wasMet)) (isMet ? gained : lost).push(wish.wishId);
-    }
-    if (gained.length + lost.length > 0) {
-      await context.write(async (write) => {
-        await write.db
-          .deleteFrom('wishHits')
-          .where('itemId', '=', item.id)
-          .where(oneOf(db, 'wishId', lost))
-          .execute();
-        for (const { wishId, userId } of await addHits(write.db, gained, [item.id])) {
-          await trimHits(write.db, wishId);
-          await alertOf(write, userId, item);
-        }
-      });
-    }
-    await setImmediate();
-  }
+  for (let start = 0; start < candidates.length; start += CHUNK)
+    await thenGiveWay(() => compareChunk(context, item, candidates.slice(start, start + CHUNK)));
 }

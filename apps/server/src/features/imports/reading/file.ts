@@ -9,6 +9,8 @@ export interface Sheet {
   name: string;
   /** Only those with something in them. */
   rows: SheetRow[];
+  /** Why it cannot be imported, which matters only if it is the one chosen. */
+  refusal?: unknown;
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -31,7 +33,7 @@ function addRow(rows: SheetRow[], number: number, values: unknown[]): void {
     const text = value instanceof Date ? value.toISOString().slice(0, 10) : String(value ?? '');
     return text.trim().slice(0, CELL_LENGTH).replace(PILED_ACCENTS, '$1');
   });
-  rows.push({ number, cells });
+  rows.push({ number, cells, width: values.length });
 }
 
 /** The rows after such a mark run together, so none of them can be trusted. */
@@ -45,10 +47,27 @@ function openQuoteAt(row: number): ApiError {
 function delimiterOf(text: string): string | undefined {
   const scores = DELIMITERS.map((delimiter) => {
     const { data } = Papa.parse<string[]>(text.slice(0, 20_000), { delimiter, newline: '\n' });
-    const rows = data.map((cells, number) => ({ number, cells }));
+    const rows = data.map((cells) => ({ cells }));
     return findHeadings(rows.filter(({ cells }) => cells.some(Boolean))).score;
   });
   return DELIMITERS[scores.indexOf(Math.max(...scores))];
+}
+
+function splitRows(text: string, delimiter: string | undefined, quoteChar: string): SheetRow[] {
+  const rows: SheetRow[] = [];
+  let number = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    quoteChar,
+    newline: '\n',
+    fastMode: false,
+    step({ data, errors }) {
+      number++;
+      if (errors.length > 0) throw openQuoteAt(number);
+      addRow(rows, number, data);
+    },
+  });
+  return rows;
 }
 
 function readText(content: Buffer): Sheet {
@@ -61,19 +80,14 @@ function readText(content: Buffer): Sheet {
   const text = iconv.decode(content, encoding.replace(/-sig$/i, '')).replace(/\r\n?/g, '\n');
   if (text.includes('\0')) throw importErrors.import_unreadable('file');
 
-  const rows: SheetRow[] = [];
-  let number = 0;
-  Papa.parse<string[]>(text, {
-    delimiter: delimiterOf(text),
-    newline: '\n',
-    fastMode: false,
-    step({ data, errors }) {
-      number++;
-      if (errors.length > 0) throw openQuoteAt(number);
-      addRow(rows, number, data);
-    },
-  });
-  return { name: '', rows };
+  const delimiter = delimiterOf(text);
+  try {
+    return { name: '', rows: splitRows(text, delimiter, '"') };
+  } catch (error) {
+    // Tab-separated files often have no quoting, so a title can start with a quotation mark.
+    if (delimiter !== '\t' || !isApiError(error, 'import_open_quote')) throw error;
+    return { name: '', rows: splitRows(text, delimiter, '\0') };
+  }
 }
 
 /** Counts what really comes out, since an archive can lie about its sizes. */
@@ -99,8 +113,12 @@ async function readWorkbook(content: Buffer): Promise<Sheet[]> {
   const { default: readXlsx } = await import('read-excel-file/node');
   return (await readXlsx(content)).map(({ sheet, data }) => {
     const rows: SheetRow[] = [];
-    for (const [index, values] of data.entries()) addRow(rows, index + 1, values);
-    return { name: sheet, rows };
+    try {
+      for (const [index, values] of data.entries()) addRow(rows, index + 1, values);
+      return { name: sheet, rows };
+    } catch (refusal) {
+      return { name: sheet, rows, refusal };
+    }
   });
 }
 

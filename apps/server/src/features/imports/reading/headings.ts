@@ -10,7 +10,9 @@ import { HEADINGS } from '../vocabulary.ts';
 
 export interface SheetRow {
   number: number;
+  /** Without the empty ones at its end, which `width` counts. */
   cells: string[];
+  width: number;
 }
 
 export const HEADING_SEARCH_ROWS = 30;
@@ -41,7 +43,7 @@ function fieldsOf(headings: string[]): (ImportField | null)[] {
 }
 
 /** The row near the top with the most known headings; failing that, the first of the fullest. */
-export function findHeadings(rows: SheetRow[]): { index: number; score: number } {
+export function findHeadings(rows: Pick<SheetRow, 'cells'>[]): { index: number; score: number } {
   const scores = rows.slice(0, HEADING_SEARCH_ROWS).map(({ cells }) => {
     const known = new Set(cells.flatMap((cell) => KNOWN.get(keyOf(cell))?.field ?? []));
     return known.size + Math.min(cells.filter(Boolean).length, 2) * 0.9;
@@ -56,6 +58,7 @@ export interface Source {
   marks: string[];
   category?: Category;
   brand?: string;
+  status?: 'wanted';
   /** Headings that would mean something else in a home-made sheet. */
   fields?: Map<string, ImportField>;
 }

@@ -2,7 +2,7 @@ import { IMPORT_LIMITS, type ImportMapping, importErrors } from '@puzzle-swap/do
 import type { Category } from '@puzzle-swap/domain/items';
 import type { Sheet } from './file.ts';
 import { findHeadings, recognise } from './headings.ts';
-import { readCategory } from './values.ts';
+import { readCategory, readStatus } from './values.ts';
 
 /** From the words around the table, and failing those from the columns that it has. */
 function guessCategory(clues: string[], fields: ImportMapping['fields']): Category {
@@ -12,15 +12,23 @@ function guessCategory(clues: string[], fields: ImportMapping['fields']): Catego
   return fields.includes('pieceCount') ? 'puzzle' : 'board_game';
 }
 
+/** A sheet called "Wishlist" says so of every row that does not say otherwise. */
+const statusOfSheet = (name: string) =>
+  readStatus(name) === 'wanted' ? ('wanted' as const) : undefined;
+
 function bestSheet(sheets: Sheet[]): number {
-  const scores = sheets.map(({ rows }) => (rows.length > 1 ? findHeadings(rows).score : 0));
+  const scores = sheets.map(({ name, rows }) => {
+    const score = rows.length > 1 ? findHeadings(rows).score : 0;
+    return statusOfSheet(name) ? Math.min(score, 2) : score;
+  });
   return scores.indexOf(Math.max(...scores));
 }
 
 /** Finds the table in a file. What the member has chosen overrides what is guessed. */
 export function findLayout(sheets: Sheet[], fileName: string, chosen: Partial<ImportMapping>) {
   const { sheet = bestSheet(sheets), hasHeadings = true } = chosen;
-  const { name = '', rows: allRows = [] } = sheets[sheet] ?? {};
+  const { name = '', rows: allRows = [], refusal } = sheets[sheet] ?? {};
+  if (refusal) throw refusal;
   const start = hasHeadings ? findHeadings(allRows).index + 1 : 0;
   const above = allRows.slice(0, start).map(({ cells }) => cells);
   const headings = above.at(-1) ?? [];
@@ -31,10 +39,15 @@ export function findLayout(sheets: Sheet[], fileName: string, chosen: Partial<Im
 
   const { source, fields: guessed } = recognise(headings);
   const widest = Math.max(...rows.map(({ cells }) => cells.length));
-  // In a workbook no cell can slip sideways, so one past the headings is just a column without one.
-  const width = Math.max(headings.length, hasHeadings && name === '' ? 0 : widest);
+  // A column may have an empty heading, but a cell past even those has slipped out of its column.
+  const width = Math.max(headings.length, Math.min(widest, allRows[start - 1]?.width ?? widest));
   const fields = Array.from({ length: width }, (_, at) => (chosen.fields ?? guessed)[at] ?? null);
   const category =
     chosen.category ?? source.category ?? guessCategory([...above.flat(), name, fileName], fields);
-  return { source, headings, rows, mapping: { sheet, hasHeadings, category, fields } };
+  return {
+    source: { ...source, status: statusOfSheet(name) },
+    headings,
+    rows,
+    mapping: { sheet, hasHeadings, category, fields },
+  };
 }

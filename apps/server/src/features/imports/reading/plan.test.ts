@@ -5,7 +5,10 @@ import writeXlsx from 'write-excel-file/node';
 import { planImport } from './plan.ts';
 
 const plan = (content, chosen = {}, fileName = 'list.csv') =>
-  planImport({ fileName, content: Buffer.from(content), chosen, box: [] });
+  planImport({ fileName, content: Buffer.from(content), chosen, box: [] }).then((planned) => ({
+    ...planned,
+    drafts: planned.drafts.map((json) => JSON.parse(json)),
+  }));
 const failure = (content) => plan(content).catch(({ code, fields }) => fields?.file ?? code);
 
 const PUZZLES = [
@@ -141,4 +144,67 @@ test('a stray quotation mark names its row rather than swallowing the rest', asy
     code: 'import_open_quote',
     limit: 3,
   });
+});
+
+test.for([
+  ['Condition', 'Pas neuf', null, true],
+  ['Condition', 'Opened but new', null, true],
+  ['Condition', 'Ne manque rien', 'complete_used', false],
+  ['Condition', 'Like new, 1 missing', 'missing_pieces', false],
+  ['Missing pieces', 'None missing', null, false],
+  ['Missing pieces', 'Not checked', null, true],
+  ['Missing pieces', '2 of the sky', 'missing_pieces', false],
+])('%s "%s" is the condition %s', async ([heading, cell, condition, isListed]) => {
+  const { drafts, preview } = await plan(`Title;${heading}\nLake;${cell}`);
+  expect([drafts[0].condition, preview.unread.length > 0]).toEqual([condition, isListed]);
+});
+
+test.for([
+  ['Statut', 'Vendue', [0, 0, 0]],
+  ['Status', 'Sold 2023', [0, 0, 0]],
+  ['Status', 'On wishlist', [0, 1, 0]],
+  ['Status', 'Not sold', [1, 0, 1]],
+  ['Owned', 'Wishlist', [0, 1, 0]],
+  ['Owned', '☐', [0, 0, 0]],
+  ['Owned', 'Perhaps', [1, 0, 1]],
+])('%s "%s" gives these items, wishes and doubts: %j', async ([heading, cell, counts]) => {
+  const { preview } = await plan(`Title;${heading}\nLake;${cell}`);
+  expect([preview.itemCount, preview.wishCount, preview.unread.length]).toEqual(counts);
+});
+
+test('a column without a heading, and a TSV without quoting, lose no row', async () => {
+  expect((await plan('Title,Pieces,,\nLake,500,a gift,\nHills,750,,')).drafts).toHaveLength(2);
+  const { drafts } = await plan('Title\tPieces\n"Starry Night" Van Gogh\t1000');
+  expect(drafts).toMatchObject([{ title: '"Starry Night" Van Gogh', pieceCount: 1000 }]);
+});
+
+test('the other sheets of a workbook neither refuse it nor pass for what is owned', async () => {
+  const file = await workbook({
+    Wishlist: [
+      ['Title', 'Brand', 'Pieces'],
+      ['Dunes', 'Educa', '500'],
+    ],
+    Log: [Array(201).fill('day')],
+    Puzzles: [
+      ['Title', 'Pieces'],
+      ['Lake', '500'],
+    ],
+  });
+  expect((await plan(file)).drafts).toMatchObject([{ title: 'Lake' }]);
+  expect(await plan(file, { sheet: 0 })).toMatchObject({
+    drafts: [],
+    wanted: [{ title: 'Dunes' }],
+  });
+  await expect(plan(file, { sheet: 1 })).rejects.toMatchObject({ code: 'import_too_many_columns' });
+});
+
+test('a namesake in another category, or a copy swapped away, is not this copy', async () => {
+  const catan = { title: 'Catan', brand: null, setNumber: null, pieceCount: null, importKey: null };
+  const box = [
+    { ...catan, category: 'board_game', status: 'kept' },
+    { ...catan, category: 'puzzle', status: 'swapped' },
+  ];
+  const content = Buffer.from('Title,Category\nCatan,Puzzle\nCatan,Game');
+  const { preview } = await planImport({ fileName: '', content, chosen: {}, box });
+  expect(preview).toMatchObject({ alreadyCount: 1, sample: [{ category: 'puzzle' }] });
 });

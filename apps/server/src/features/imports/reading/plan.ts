@@ -6,7 +6,7 @@ import {
 } from '@puzzle-swap/domain/imports';
 import type { Draft } from '../../items/columns.ts';
 import type { WantedRow } from '../events.ts';
-import { type OwnedCopy, pairWithBox, productKey } from './copies.ts';
+import { importKeyOf, type OwnedCopy, pairWithBox } from './copies.ts';
 import { readSheets } from './file.ts';
 import { findLayout } from './layout.ts';
 import { readRow } from './row.ts';
@@ -23,9 +23,12 @@ export interface PlanRequest {
   box: OwnedCopy[];
 }
 
+export type PlannedDraft = Draft & { importKey: string };
+
 export interface Plan {
   preview: Omit<ImportPreview, 'id'>;
-  drafts: (Draft & { importKey: string })[];
+  /** The JSON of each, since taking in 10,000 objects at once would stall the main thread. */
+  drafts: string[];
   wanted: WantedRow[];
 }
 
@@ -34,7 +37,7 @@ export async function planImport({ fileName, content, chosen, box }: PlanRequest
   const sheets = await readSheets(content);
   const { source, headings, rows, mapping } = findLayout(sheets, fileName, chosen);
   const isInBox = pairWithBox(box);
-  const drafts: Plan['drafts'] = [];
+  const drafts: PlannedDraft[] = [];
   const wanted: WantedRow[] = [];
   const skipped: ImportPreview['skipped'] = [];
   const unread: ImportPreview['unread'] = [];
@@ -51,9 +54,9 @@ export async function planImport({ fileName, content, chosen, box }: PlanRequest
     if (read.wanted) wanted.push({ title, category: draft.category, setNumber: draft.setNumber });
     copyCount += read.copies;
     if (copyCount > IMPORT_LIMITS.rows) throw importErrors.import_too_many_rows('file');
-    const importKey = productKey(draft);
+    const importKey = importKeyOf(draft);
     for (let copy = 0; copy < read.copies; copy++)
-      if (!isInBox(importKey)) drafts.push({ ...draft, importKey });
+      if (!isInBox(importKey, draft.category)) drafts.push({ ...draft, importKey });
   }
   if (drafts.length > 0 && box.length + drafts.length > IMPORT_LIMITS.box)
     throw importErrors.box_full('file');
@@ -82,5 +85,5 @@ export async function planImport({ fileName, content, chosen, box }: PlanRequest
     skipped,
     unread: unread.slice(0, MAX_UNREAD_LISTED),
   };
-  return { preview, drafts, wanted };
+  return { preview, drafts: drafts.map((draft) => JSON.stringify(draft)), wanted };
 }

@@ -22,7 +22,7 @@ export interface ReadRow {
 }
 
 // What people type for "nothing here".
-const BLANK = /^([-–—?]*|#?n\/a|null)$/i;
+const BLANK = /^([-–—?/]*|#?n\/a|null)$/i;
 
 const TOTAL = /^(grand |sub|sous-)?(total|totals|totaux)\P{L}*$/iu;
 
@@ -50,24 +50,24 @@ function openRow(cells: string[], fields: ImportMapping['fields']) {
 
 type OpenRow = ReturnType<typeof openRow>;
 
-/** The column of missing pieces may hold a sentence, a count, or just yes or no. */
 function conditionOf(row: OpenRow): Pick<Draft, 'condition' | 'missingNote'> {
   const condition = row.read('condition', values.readCondition);
-  const [missing] = row.all('missingNote');
-  const lacksPieces = missing !== undefined && values.readAnswer(missing) !== false;
-  if (!lacksPieces && condition !== 'missing_pieces') return { condition, missingNote: null };
+  if (condition !== 'missing_pieces' && !row.read('missingNote', values.readMissing))
+    return { condition, missingNote: null };
   const missingNote = row.text('missingNote', ITEM_LIMITS.missingNote, true);
   return { condition: 'missing_pieces', missingNote };
 }
 
-function ownershipOf(row: OpenRow, fields: ImportMapping['fields']) {
-  const status = row.all('status').map(values.readStatus)[0];
-  const wanted = status === 'wanted' || row.all('wanted').some(values.readAnswer);
+function ownershipOf(row: OpenRow, fields: ImportMapping['fields'], source: Source) {
+  const statuses = [row.read('owned', values.readOwned), row.read('status', values.readStatus)];
+  const status = statuses.find(Boolean) ?? source.status;
+  const wanted =
+    [status, ...statuses].includes('wanted') || row.all('wanted').some(values.readAnswer);
   const [quantity] = row.all('quantity');
-  const owned = fields.includes('owned')
-    ? row.all('owned').some((cell) => values.readAnswer(cell) !== false)
-    : status !== 'wanted' && status !== 'swapped' && (!wanted || quantity !== undefined);
-  if (!owned) return { wanted, copies: 0 };
+  const isClaimed = fields.includes('owned')
+    ? row.all('owned').length > 0
+    : !wanted || quantity !== undefined;
+  if (!isClaimed || status === 'wanted' || status === 'swapped') return { wanted, copies: 0 };
   return { wanted, copies: quantity === undefined ? 1 : values.readCount(quantity) };
 }
 
@@ -94,7 +94,7 @@ export function readRow(cells: string[], mapping: ImportMapping, source: Source)
     petFree: row.read('petFree', values.readAnswer) ?? false,
     delivery: row.read('delivery', values.readDelivery),
   };
-  const { wanted, copies } = ownershipOf(row, mapping.fields);
+  const { wanted, copies } = ownershipOf(row, mapping.fields, source);
 
   const read = { title, draft, unread: row.unread, wanted, copies: copies ?? 0 };
   // A separator inside a cell has pushed the others out of their columns.

@@ -11,24 +11,30 @@ function phraseOf(text: string): string {
   return ` ${singular.join(' ') || text} `;
 }
 
-/** Finds the longest term in a cell, so that "comme neuf" is not taken for "neuf". */
+const DOUBT = / (not|no|never|nothing|0|opened|pa|non|san|jamai|rien|aucune?|ouverte?) /;
+
+/**
+ * Finds the longest term in a cell, so that "comme neuf" is not taken for "neuf". Beside a word such
+ * as "not", a term could mean anything.
+ */
 function termReader<Key extends string>(terms: words.Terms<Key>, how: 'whole' | 'within') {
   const phrases = (Object.keys(terms) as Key[])
-    .flatMap((key) => [key, ...terms[key].split('|')].map((term) => [phraseOf(term), key] as const))
+    .flatMap((key) => terms[key].split('|').map((term) => [phraseOf(term), key] as const))
     .sort(([a], [b]) => b.length - a.length);
   return (cell: string): Key | undefined => {
+    if (Object.hasOwn(terms, cell.toLowerCase())) return cell.toLowerCase() as Key;
     const phrase = phraseOf(cell);
-    return phrases.find(([term]) =>
-      how === 'whole' ? phrase === term : phrase.includes(term),
-    )?.[1];
+    const [term = '', key] = phrases.find(([each]) => phrase.includes(each)) ?? [];
+    const rest = phrase.replace(term, ' ');
+    return (how === 'whole' ? rest === ' ' : !DOUBT.test(rest)) ? key : undefined;
   };
 }
 
 export const readCategory = termReader(words.CATEGORY_TERMS, 'within');
 export const readDelivery = termReader(words.DELIVERY_TERMS, 'within');
-export const readStatus = termReader(words.STATUS_TERMS, 'whole');
+export const readStatus = termReader(words.STATUS_TERMS, 'within');
 const conditionIn = termReader(words.CONDITION_TERMS, 'within');
-const languageIn = termReader(words.LANGUAGE_TERMS, 'whole');
+const languageIn = termReader(words.LANGUAGE_TERMS, 'within');
 const answerIn = termReader(words.ANSWER_TERMS, 'whole');
 
 /** "Like new, one piece missing" is missing a piece above all. */
@@ -39,9 +45,24 @@ export function readCondition(cell: string) {
 
 /** Of a box in several languages, the first that has a name here. */
 export function readLanguage(cell: string) {
-  return (
-    cell.split(/[,;/]/).map(languageIn).find(Boolean) ?? (/\d/.test(cell) ? undefined : 'other')
-  );
+  const languages = cell
+    .split(/[-,;/]/)
+    .map((part) => languageIn(part.trim()))
+    .filter(Boolean);
+  return languages.find((language) => language !== 'other') ?? languages[0];
+}
+
+/** Whether a cell under "Missing pieces" says that some are. */
+export function readMissing(cell: string): boolean | undefined {
+  const condition = readCondition(cell);
+  const counted = /^[1-9]/.test(cell) || undefined;
+  return readAnswer(cell) ?? (condition ? condition === 'missing_pieces' : counted);
+}
+
+/** A cell under "Owned" may hold a status rather than yes or no. */
+export function readOwned(cell: string) {
+  const answer = readAnswer(cell);
+  return answer === undefined ? readStatus(cell) : answer ? 'kept' : 'swapped';
 }
 
 const WHOLE_NUMBER = /^(\d+|[1-9]\d{0,2}([\s.,'’])\d{3}(?:\2\d{3})*)(?:[.,]0{1,2})?$/;
