@@ -2,7 +2,7 @@ import type { Config } from './config.ts';
 import { features } from './features/index.ts';
 import { createHttpServer } from './http/server.ts';
 import { stopServing } from './http/stop.ts';
-import { rememberSecret } from './kernel/known-secret.ts';
+import { assertKnownSecret, rememberSecret } from './kernel/known-secret.ts';
 import { type OpenContext, openContext } from './kernel/open-context.ts';
 import { type Clock, systemClock } from './platform/clock.ts';
 import { usingSetting } from './platform/host-error.ts';
@@ -12,8 +12,13 @@ const listeners = features.flatMap((feature) => feature.listeners ?? []);
 const jobs = features.flatMap((feature) => Object.entries(feature.jobs ?? {}));
 
 /** Opens a community's data with every feature wired in, without serving it. */
-export function openCommunity(config: Config, clock: Clock = systemClock): Promise<OpenContext> {
-  return openContext(config, clock, listeners);
+export async function openCommunity(
+  config: Config,
+  clock: Clock = systemClock,
+): Promise<OpenContext> {
+  const context = await openContext(config, clock, listeners);
+  await assertKnownSecret(context.db, context.secret);
+  return context;
 }
 
 /** Runs every job, even if one fails, and returns the names of those that did. */
@@ -37,10 +42,10 @@ export interface RunningServer {
 
 export async function startServer(
   config: Config,
-  clock?: Clock,
+  clock: Clock = systemClock,
   { newSecret = false } = {},
 ): Promise<RunningServer> {
-  const context = await openCommunity(config, clock);
+  const context = await openContext(config, clock, listeners);
   await rememberSecret(context.db, context.secret, { isNew: newSecret });
   const http = await createHttpServer(context, routes);
   await http.ready();

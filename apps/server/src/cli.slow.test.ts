@@ -1,7 +1,7 @@
 import { once } from 'node:events';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { authApi } from '@puzzle-swap/domain/auth';
 import { chatApi } from '@puzzle-swap/domain/chat';
 import { itemsApi } from '@puzzle-swap/domain/items';
@@ -13,7 +13,13 @@ import { migrations } from './db/migrations/index.ts';
 import { withDatabase } from './db/open.ts';
 import { swapBetween } from './testing/community.ts';
 import { PASSWORD } from './testing/member.ts';
-import { freshSettings, runCommand, serve } from './testing/process.ts';
+import {
+  freshSettings,
+  runCommand,
+  serve,
+  startCommand,
+  temporaryFolder,
+} from './testing/process.ts';
 import { listen } from './testing/socket.ts';
 import { databaseAt } from './testing/upgrade.ts';
 
@@ -141,3 +147,40 @@ test('a stop finishes the request in flight, and tells sockets to come back', as
   expect(reply.statusCode).toBe(200);
   expect(await stopped).toBe(0);
 });
+
+test('with the wrong folder, a command makes no community and prints no link', async () => {
+  const settings = await freshSettings();
+  for (const args of [['invite'], ['moderator', 'add', 'ada@example.org'], ['backup']]) {
+    const refused = { status: 1, output: expect.stringContaining('holds no community') };
+    expect(await runCommand(args, settings)).toEqual(refused);
+  }
+  expect(readdirSync(settings.DATA_DIR)).toEqual([]);
+
+  await (await serve(settings)).stop();
+  expect((await runCommand(['invite'], settings)).status).toBe(0);
+  writeFileSync(join(settings.DATA_DIR, 'secret'), 'x'.repeat(64));
+  expect((await runCommand(['invite'], settings)).output).toMatch(
+    /^DATA_DIR does not hold the secret/,
+  );
+});
+
+testOnce(
+  'a backup into a folder leaves a dated file, or nothing if it is interrupted',
+  async () => {
+    const [settings, folder] = [await freshSettings(), temporaryFolder()];
+    await (await serve(settings)).stop();
+    expect((await runCommand(['backup', folder], settings)).status).toBe(0);
+    const saved = readdirSync(folder);
+    expect(saved).toEqual([expect.stringMatching(/^puzzle-swap-\d{4}-.+\.tar\.gz$/)]);
+
+    // A hole that takes no room, and minutes to pack.
+    const photo = join(settings.DATA_DIR, 'items/u_1/large.jpg');
+    mkdirSync(dirname(photo), { recursive: true });
+    writeFileSync(photo, '');
+    truncateSync(photo, 2 ** 36);
+    const backup = startCommand(['backup', join(folder, 'next')], settings);
+    await expect.poll(backup.output, { timeout: 60_000 }).toContain('Packing');
+    expect(await backup.stop('SIGINT')).toBe(130);
+    expect(readdirSync(folder)).toEqual(saved);
+  },
+);

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readConfig } from './config.ts';
+import { listeningUrl, readConfig } from './config.ts';
 
 test.each([
   ['PORT', '70000'],
@@ -8,6 +8,7 @@ test.each([
   ['PUBLIC_URL', 'https://example.org/swap'],
   ['TRUST_PROXY', 'true'],
   ['TRUST_PROXY', '10.0.0.1, 10.0.0.0/99'],
+  ['TRUST_PROXY', '0.0.0.0/0'],
   ['SMTP_URL', 'https://mail.example.org'],
   ['MAIL_FROM', 'the club'],
   ['REGISTRATION', 'closed'],
@@ -24,4 +25,13 @@ test('mail needs a public address for its links', () => {
   expect(readConfig({ SMTP_URL, PUBLIC_URL: 'https://swap.example.org' })).toMatchObject({
     SMTP_URL,
   });
+});
+
+test.each([
+  ['192.168.1.5', 'http://192.168.1.5:3000'],
+  ['::1', 'http://[::1]:3000'],
+  ['0.0.0.0', 'http://localhost:3000'],
+  ['::', 'http://localhost:3000'],
+])('a server listening on %s is reached at %s', (HOST, url) => {
+  expect(listeningUrl(readConfig({ HOST }))).toBe(url);
 });

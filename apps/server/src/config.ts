@@ -1,8 +1,12 @@
+import { isIPv6 } from 'node:net';
 import { resolve } from 'node:path';
 import { z } from 'zod';
 import { HostError } from './platform/host-error.ts';
 
-const proxy = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+// Trusting everyone would let each caller choose their own address.
+const proxy = z
+  .union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
+  .refine((range) => !range.endsWith('/0'));
 
 const isOrigin = (url: string) => URL.parse(url)?.href === `${URL.parse(url)?.origin}/`;
 
@@ -34,7 +38,7 @@ const settingsSchema = z.object({
     .transform((list) => list.split(',').map((entry) => entry.trim()))
     .pipe(z.array(proxy))
     .optional()
-    .describe('the addresses or ranges of your proxies, with commas, or "loopback"'),
+    .describe('the addresses or ranges (not /0) of your proxies, with commas, or "loopback"'),
   SMTP_URL: z
     .url({ protocol: /^smtps?$/ })
     .optional()
@@ -79,4 +83,10 @@ export function readConfig(environment: Record<string, string | undefined>): Con
     throw new HostError('PUBLIC_URL must be set with SMTP_URL, for the links in mail');
   }
   return { ...data, DATA_DIR: resolve(data.DATA_DIR) };
+}
+
+/** Where this machine reaches the server, for links when there is no `PUBLIC_URL`. */
+export function listeningUrl({ HOST, PORT }: Config): string {
+  const host = ['0.0.0.0', '::'].includes(HOST) ? 'localhost' : HOST;
+  return `http://${isIPv6(host) ? `[${host}]` : host}:${PORT}`;
 }

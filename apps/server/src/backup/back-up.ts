@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { glob, mkdtemp, rename, rm } from 'node:fs/promises';
+import { glob, rename } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import type { Config } from '../config.ts';
@@ -11,13 +11,17 @@ import { HostError } from '../platform/host-error.ts';
 import { openSecret, SECRET_FILE } from '../platform/secret.ts';
 import { PHOTOS_FOLDER, pack } from './archive.ts';
 import { copyDatabase } from './copy-database.ts';
-import { requireFile } from './inspect.ts';
+import { isDamage, isSound, requireCommunity } from './inspect.ts';
 import type { Progress } from './progress.ts';
+import { withScratchFolder } from './scratch-folder.ts';
 
 const PAGES_PER_STEP = 4000;
 
+const damaged = () =>
+  new HostError('The database is damaged or empty, so no backup was made. Keep your earlier ones.');
+
 async function snapshotSqlite(dataDir: string, folder: string, progress: Progress): Promise<void> {
-  const live = new Sqlite(requireFile(dataDir, SQLITE_FILE));
+  const live = new Sqlite(join(dataDir, SQLITE_FILE));
   try {
     // Without a read transaction, each write by the server would start the copy again.
     live.exec('begin; select count(*) from sqlite_schema');
@@ -27,6 +31,8 @@ async function snapshotSqlite(dataDir: string, folder: string, progress: Progres
         return PAGES_PER_STEP;
       },
     });
+  } catch (error) {
+    throw isDamage(error) ? damaged() : error;
   } finally {
     live.close();
   }
@@ -37,8 +43,6 @@ function snapshotPostgres(config: Config, folder: string, progress: Progress): P
     if ((await appliedMigrations(live)).length === 0) {
       throw new HostError('DATABASE_URL holds no community.');
     }
-    // With another folder's secret, the photos would be the wrong ones too.
-    await assertKnownSecret(live, await openSecret(config.DATA_DIR));
     await withDatabase({ DATA_DIR: folder }, (copy) => copyDatabase(live, copy, progress));
   });
 }
@@ -52,17 +56,22 @@ export async function backUp(
   if (existsSync(file) && !force) {
     throw new HostError(`${file} already exists. Choose another name, or add --force.`);
   }
+  if (!existsSync(dirname(file)))
+    throw new HostError(`The folder ${dirname(file)} does not exist.`);
   const { DATA_DIR } = config;
-  const secret = requireFile(DATA_DIR, SECRET_FILE);
-  const folder = await mkdtemp(`${file}.unfinished-`);
-  try {
+  requireCommunity(config);
+  await withScratchFolder(dirname(file), async (folder) => {
     if (config.DATABASE_URL) await snapshotPostgres(config, folder, progress);
     else await snapshotSqlite(DATA_DIR, folder, progress);
+    if (!(await isSound(folder))) throw damaged();
+    // With another folder's secret, the photos would be the wrong ones too.
+    const secret = await openSecret(DATA_DIR);
+    await withDatabase({ DATA_DIR: folder }, (copy) => assertKnownSecret(copy, secret));
 
     // Listed after the snapshot: a photo is on disk before its row is written.
     const photos = await Array.fromAsync(glob(`${PHOTOS_FOLDER}/*/*`, { cwd: DATA_DIR }));
     const entries = [
-      { name: SECRET_FILE, source: secret },
+      { name: SECRET_FILE, source: join(DATA_DIR, SECRET_FILE) },
       { name: SQLITE_FILE, source: join(folder, SQLITE_FILE) },
       ...photos.map((name) => ({ name, source: join(DATA_DIR, name) })),
     ];
@@ -70,7 +79,5 @@ export async function backUp(
     await pack(entries, draft, progress);
     await rename(draft, file);
     await syncPath(dirname(file));
-  } finally {
-    await rm(folder, { recursive: true, force: true });
-  }
+  });
 }

@@ -1,13 +1,24 @@
-import { existsSync, globSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import {
+  existsSync,
+  globSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  utimesSync,
+  writeFileSync,
+} from 'node:fs';
+import { dirname, join } from 'node:path';
 import { sql } from 'kysely';
 import { expect, inject, test } from 'vitest';
 import { readConfig } from '../config.ts';
 import { withDatabase } from '../db/open.ts';
+import { emptyLog } from '../db/sqlite.ts';
 import { openSecret } from '../platform/secret.ts';
 import { freshSettings, temporaryFolder } from '../testing/process.ts';
 import { communityWith } from '../testing/test.ts';
 import { databaseAt } from '../testing/upgrade.ts';
+import { pack } from './archive.ts';
 import { backUp } from './back-up.ts';
 import { inSnapshot } from './copy-database.ts';
 import { restore } from './restore.ts';
@@ -15,6 +26,11 @@ import { restore } from './restore.ts';
 const onPostgres = Boolean(inject('postgresUrl'));
 const quiet = { progress() {} };
 const newFile = () => join(temporaryFolder(), 'saved.tar.gz');
+
+function packUnchecked(dataDir: string, file: string) {
+  const entries = ['secret', 'community.db'].map((name) => ({ name, source: join(dataDir, name) }));
+  return pack(entries, file, quiet.progress);
+}
 
 async function savedCommunity() {
   const community = await communityWith();
@@ -72,7 +88,8 @@ test('a damaged backup, or one from a newer version, changes nothing', async () 
     await sql`insert into kysely_migration values ('999-future', '2099-01-01')`.execute(
       community.context.db,
     );
-    await backUp(community.context.config, file, { ...quiet, force: true });
+    await emptyLog(community.context.db);
+    await packUnchecked(community.dataDir, file);
     await expect(restore(target, file, quiet)).rejects.toThrow('newer version');
   }
   expect(readdirSync(target.DATA_DIR)).toEqual([]);
@@ -123,4 +140,48 @@ test.skipIf(onPostgres)('upkeep does not wait for a backup that is reading', asy
       expect(await snapshot.selectFrom('items').select('id').execute()).toEqual([]);
     }),
   );
+});
+
+test.skipIf(onPostgres)('a damaged or empty database is neither saved nor restored', async () => {
+  const config = readConfig(await freshSettings());
+  await restore(config, (await savedCommunity()).file, quiet);
+  const source = join(config.DATA_DIR, 'community.db');
+  const { rootpage } = await withDatabase(config, (db) =>
+    db
+      .selectFrom('sqlite_schema')
+      .select('rootpage')
+      .where('name', '=', 'messages')
+      .executeTakeFirst(),
+  );
+  const sound = readFileSync(source);
+  const withoutPage = (page) => Buffer.from(sound).fill(0xff, (page - 1) * 4096, page * 4096);
+
+  for (const content of [withoutPage(rootpage), withoutPage(1), '']) {
+    writeFileSync(source, content);
+    const file = newFile();
+    await expect(backUp(config, file, quiet)).rejects.toThrow('damaged or empty');
+    expect(readdirSync(dirname(file))).toEqual([]);
+
+    await packUnchecked(config.DATA_DIR, file);
+    await expect(restore(readConfig(await freshSettings()), file, quiet)).rejects.toThrow(
+      'is damaged',
+    );
+  }
+});
+
+test('a backup is not made with a secret that the database does not know', async () => {
+  const { config } = (await communityWith()).context;
+  writeFileSync(join(config.DATA_DIR, 'secret'), 'x'.repeat(64));
+  await expect(backUp(config, newFile(), quiet)).rejects.toThrow('does not hold the secret');
+});
+
+test("a killed backup's folder goes at a later backup, once it cannot be a running one's", async () => {
+  const { community, file } = await savedCommunity();
+  const [old, recent] = ['aaaaaa', 'bbbbbb'].map((end) =>
+    join(dirname(file), `puzzle-swap-unfinished-${end}`),
+  );
+  for (const folder of [old, recent]) mkdirSync(folder);
+  utimesSync(old, 0, 0);
+  await backUp(community.context.config, file, { ...quiet, force: true });
+  expect([old, recent].map(existsSync)).toEqual([false, true]);
 });

@@ -1,16 +1,17 @@
-import { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
+import { existsSync, mkdtempSync, renameSync } from 'node:fs';
+import { mkdir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Config } from '../config.ts';
-import { appliedMigrations, migrate } from '../db/migrate.ts';
+import { migrate } from '../db/migrate.ts';
 import { SQLITE_FILE, withDatabase } from '../db/open.ts';
 import { syncPath } from '../platform/file-store.ts';
 import { HostError } from '../platform/host-error.ts';
 import { SECRET_FILE } from '../platform/secret.ts';
 import { CONTENTS, PHOTOS_FOLDER, unpack } from './archive.ts';
 import { copyDatabase } from './copy-database.ts';
-import { hasMembers, isPostgresInUse, isSqliteInUse } from './inspect.ts';
+import { hasMembers, isPostgresInUse, isSound, isSqliteInUse } from './inspect.ts';
 import type { Progress } from './progress.ts';
+import { withScratchFolder } from './scratch-folder.ts';
 
 // A log left beside the restored database would be replayed into it.
 const REPLACED = [`${SQLITE_FILE}-wal`, `${SQLITE_FILE}-shm`, ...CONTENTS.toReversed()];
@@ -34,11 +35,14 @@ async function assertReplaceable(config: Config, force: boolean): Promise<void> 
 }
 
 async function unpackWhole(file: string, folder: string, progress: Progress): Promise<void> {
-  const damaged = new HostError(`${file} is damaged, or is not a backup. Nothing was changed.`);
+  const damaged = new HostError(
+    `${file} is damaged, or is not a .tar.gz made by "backup". Nothing was changed.`,
+  );
   await unpack(file, folder, progress).catch((error) => {
     throw 'syscall' in error ? error : damaged;
   });
-  if (present(folder, [SECRET_FILE, SQLITE_FILE]).length < 2) throw damaged;
+  if (present(folder, [SECRET_FILE, SQLITE_FILE]).length < 2 || !(await isSound(folder)))
+    throw damaged;
   const names = await readdir(folder, { recursive: true });
   for (const [index, name] of names.entries()) {
     await syncPath(join(folder, name));
@@ -49,10 +53,10 @@ async function unpackWhole(file: string, folder: string, progress: Progress): Pr
 /** Sets aside the files that are there rather than deleting them, and returns where. */
 async function moveIn(folder: string, dataDir: string): Promise<string | undefined> {
   const old = present(dataDir, REPLACED);
-  const aside = old.length > 0 ? await mkdtemp(join(dataDir, 'replaced-')) : '';
-  for (const name of old) await rename(join(dataDir, name), join(aside, name));
-  for (const name of present(folder, CONTENTS))
-    await rename(join(folder, name), join(dataDir, name));
+  // Without a pause, so that Ctrl-C cannot stop it half-way.
+  const aside = old.length > 0 ? mkdtempSync(join(dataDir, 'replaced-')) : '';
+  for (const name of old) renameSync(join(dataDir, name), join(aside, name));
+  for (const name of present(folder, CONTENTS)) renameSync(join(folder, name), join(dataDir, name));
   await syncPath(dataDir);
   return aside || undefined;
 }
@@ -65,19 +69,16 @@ export async function restore(
 ): Promise<string | undefined> {
   await assertReplaceable(config, force);
   await mkdir(config.DATA_DIR, { recursive: true, mode: 0o700 });
-  const folder = await mkdtemp(join(config.DATA_DIR, 'restoring-'));
-  try {
+  return withScratchFolder(config.DATA_DIR, async (folder) => {
     await unpackWhole(file, folder, progress);
-    await withDatabase({ DATA_DIR: folder }, async (saved) => {
-      await appliedMigrations(saved);
-      if (!config.DATABASE_URL) return;
-      // The target may already have today's tables.
-      await migrate(saved);
-      await withDatabase(config, (target) => copyDatabase(saved, target, progress));
-    });
-    if (config.DATABASE_URL) await rm(join(folder, SQLITE_FILE));
-    return await moveIn(folder, config.DATA_DIR);
-  } finally {
-    await rm(folder, { recursive: true, force: true });
-  }
+    if (config.DATABASE_URL) {
+      await withDatabase({ DATA_DIR: folder }, async (saved) => {
+        // The target may already have today's tables.
+        await migrate(saved);
+        await withDatabase(config, (target) => copyDatabase(saved, target, progress));
+      });
+      await rm(join(folder, SQLITE_FILE));
+    }
+    return moveIn(folder, config.DATA_DIR);
+  });
 }

@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import type { Command } from 'commander';
 import { backUp } from '../backup/back-up.ts';
@@ -10,17 +11,23 @@ interface Options {
   force?: boolean;
 }
 
+function backupFile(given: string): string {
+  if (!statSync(given, { throwIfNoEntry: false })?.isDirectory()) return resolve(given);
+  const now = new Date().toISOString().slice(0, 19).replaceAll(':', '');
+  return resolve(given, `puzzle-swap-${now}.tar.gz`);
+}
+
 export function addDataCommands(program: Command): void {
   program
     .command('backup')
     .description('save the database, photos and secret in one file, even while serving')
-    .argument('[file]', 'where to write (default: a dated name in this folder)')
+    .argument('[file]', 'a file, or a folder to write a dated file in', '.')
     .option('--force', 'replace the file if it exists')
-    .action(async (given: string | undefined, { force }: Options) => {
-      const now = new Date().toISOString().slice(0, 19).replaceAll(':', '');
-      const file = resolve(given ?? `puzzle-swap-${now}.tar.gz`);
-      await backUp(readConfig(process.env), file, { force, progress: createProgress() });
-      console.log(`Saved ${file}`);
+    .action(async (given: string, { force }: Options) => {
+      const [config, file] = [readConfig(process.env), backupFile(given)];
+      await backUp(config, file, { force, progress: createProgress() });
+      const database = config.DATABASE_URL ? 'PostgreSQL' : 'SQLite';
+      console.log(`Saved ${database} and ${config.DATA_DIR} in ${file}`);
     });
 
   program
@@ -41,10 +48,7 @@ export function addDataCommands(program: Command): void {
     .argument('[url]', 'the postgres:// address (default: DATABASE_URL)')
     .action(async (url = process.env.DATABASE_URL) => {
       const config = readConfig({ ...process.env, DATABASE_URL: url });
-      const { isStillServed } = await moveToPostgres(config, createProgress());
+      await moveToPostgres(config, createProgress());
       console.log('Copied. Serve with DATABASE_URL set, and the same DATA_DIR.');
-      if (isStillServed) {
-        console.error('A server is still running on SQLite. Its later writes are not in the copy.');
-      }
     });
 }

@@ -9,7 +9,7 @@ import type { Db } from './tables/index.ts';
 
 export const SQLITE_FILE = 'community.db';
 
-type Location = Pick<Config, 'DATABASE_URL' | 'DATA_DIR'>;
+export type Location = Pick<Config, 'DATABASE_URL' | 'DATA_DIR'>;
 
 /** Opens the database as it is, without migrating it. */
 export function openDatabase(

@@ -2,6 +2,8 @@ import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, inject, test } from 'vitest';
 import { moveToPostgres } from '../backup/move-to-postgres.ts';
+import { withDatabase } from '../db/open.ts';
+import { startCommunity } from '../testing/community.ts';
 import { startWriting } from '../testing/load.ts';
 import { freshSettings, runCommand, temporaryFolder } from '../testing/process.ts';
 import { communityWith, freshDatabaseUrl } from '../testing/test.ts';
@@ -58,16 +60,17 @@ test('a backup taken under load restores to the same answers, on either database
 test.runIf(inject('postgresUrl'))(
   'copy-db gives the same answers, and fills only an empty database',
   async () => {
-    const community = await communityWith({ DATABASE_URL: undefined });
+    const [DATA_DIR, DATABASE_URL] = [temporaryFolder(), await freshDatabaseUrl()];
+    const community = await startCommunity({ DATA_DIR });
     const scene = await setScene(community);
-    const [DATA_DIR, DATABASE_URL] = [community.dataDir, await freshDatabaseUrl()];
-    expect(await runCommand(['copy-db', DATABASE_URL], { DATA_DIR })).toEqual({
-      status: 0,
-      output: expect.stringContaining('still running on SQLite'),
-    });
+    const answers = await answersAt(community.url, scene);
+    const copy = () => runCommand(['copy-db', DATABASE_URL], { DATA_DIR });
+    expect(await copy()).toEqual({ status: 1, output: expect.stringContaining('Stop it first') });
+    await community.close();
+    expect(await copy()).toEqual(SUCCESS);
 
     const { url, context } = await communityWith({ DATA_DIR, DATABASE_URL });
-    expect(await answersAt(url, scene)).toEqual(await answersAt(community.url, scene));
+    expect(await answersAt(url, scene)).toEqual(answers);
     const orphan = { id: 's_1', userId: 'u_nobody', createdAt: 0 };
     await expect(context.db.insertInto('sessions').values(orphan).execute()).rejects.toThrow(
       'foreign key',
@@ -75,8 +78,8 @@ test.runIf(inject('postgresUrl'))(
     await expect(moveToPostgres(context.config, () => {})).rejects.toThrow('already holds');
 
     // The copy skips a table that only one of the two has, so there must be none.
-    const tablesOf = async ({ db }) =>
+    const tablesOf = async (db) =>
       (await db.introspection.getTables()).map(({ name }) => name).sort();
-    expect(await tablesOf(context)).toEqual(await tablesOf(community.context));
+    expect(await tablesOf(context.db)).toEqual(await withDatabase({ DATA_DIR }, tablesOf));
   },
 );

@@ -34,7 +34,11 @@ export async function freshSettings(more = {}) {
   };
 }
 
-function start(args: string[], settings, { cli = CLI, wrapper = [], cwd = undefined } = {}) {
+export function startCommand(
+  args: string[],
+  settings,
+  { cli = CLI, wrapper = [], cwd = undefined } = {},
+) {
   const [program, ...rest] = [...wrapper, ...cli, ...args];
   const child = spawn(program, rest, { cwd, env: { PATH: process.env.PATH, ...settings } });
   let output = '';
@@ -58,13 +62,13 @@ function start(args: string[], settings, { cli = CLI, wrapper = [], cwd = undefi
 
 /** Runs a `puzzle-swap` command to its end. */
 export async function runCommand(args: string[], settings = {}, options = {}) {
-  const { exited, output } = start(args, settings, options);
+  const { exited, output } = startCommand(args, settings, options);
   return { status: await exited, output: output() };
 }
 
 /** `puzzle-swap serve` in a process of its own. */
 export async function serve(settings, { args = [], ...options } = {}) {
-  const server = start(['serve', ...args], settings, options);
+  const server = startCommand(['serve', ...args], settings, options);
   const url = await new Promise<string>((resolve, reject) => {
     server.child.stdout.on('data', () => {
       const [, address] = /is at (\S+)\/app\//.exec(server.output()) ?? [];
