@@ -40,6 +40,4 @@ module.exports = {
   projects: [phone('ios'), phone('android'), translations],
   maxWorkers: 2,
   testTimeout: 120_000,
-  // The query cache's timers run for days.
-  forceExit: true,
 };

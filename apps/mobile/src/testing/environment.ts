@@ -14,6 +14,8 @@ export default class PhoneEnvironment extends TestEnvironment {
 
   async setup() {
     await super.setup();
+    // The query cache's timers run for days, and would keep Jest waiting.
+    this.global.setTimeout = (...timer) => setTimeout(...timer).unref();
     this.dataDir = mkdtempSync(join(tmpdir(), 'puzzle-swap-test-'));
     this.server = spawn(process.execPath, [CLI, 'serve'], {
       env: { PORT: '0', DATA_DIR: this.dataDir, RATE_LIMIT_FACTOR: '1000', LOG_LEVEL: 'error' },
