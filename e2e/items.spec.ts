@@ -217,3 +217,16 @@ test('a covered Table loads nothing more, and is found where it was left', async
     await expect(page.getByText('No. 45.')).toBeVisible({ timeout: 300 });
   }).toPass();
 });
+
+test('a covered list may shrink', async ({ community, open }) => {
+  const camille = await community.join('Camille');
+  await camille.addItem({ title: 'Night train', status: 'kept' });
+  await camille.addItem();
+  const page = await open(camille, 'box');
+  await press(page, /Night train/);
+  await press(page, 'Edit');
+  await page.getByRole('switch', { name: 'Available to swap' }).click();
+  await Promise.all([page.waitForResponse(/items\/counts/), press(page, 'Save')]);
+  await press(page, 'Back');
+  await expect(shown(page, 'Swappable · 2')).toBeVisible();
+});

@@ -49,6 +49,19 @@ function Cell({ index, onLayout, ...props }: ViewProps & { index: number }) {
   return <View {...props} onLayout={(event) => index < rowCount.current && onLayout?.(event)} />;
 }
 
+/**
+ * A browser gives a covered screen no size, so FlashList would find room for every row there is.
+ * New rows wait until its effects are back on: without them it crashes on a list that has shrunk.
+ */
+function AsleepWhileCovered({ children }: { children: ReactElement }) {
+  const isCovered = !useIsFocused() && Platform.OS === 'web';
+  const lastSeen = useRef<ReactElement>(undefined);
+  const [isAwake, setAwake] = useState(!isCovered);
+  useEffect(() => setAwake(!isCovered), [isCovered]);
+  if (isAwake && !isCovered) lastSeen.current = children;
+  return <Activity mode={isCovered ? 'hidden' : 'visible'}>{lastSeen.current}</Activity>;
+}
+
 /** A list that loads on as it is scrolled, refreshes when pulled, and has every in-between state. */
 export function PagedList<Row>({ query, empty, topic, data, ...props }: PagedListProps<Row>) {
   const list = useRef<FlashListRef<Row>>(null);
@@ -79,12 +92,10 @@ export function PagedList<Row>({ query, empty, topic, data, ...props }: PagedLis
   // The last search's rows stand in while the next loads, but must not pass for its answer.
   const isUnloaded = !query.data || (query.isPlaceholderData && isPaused);
   const rows = isUnloaded && query.isPlaceholderData ? undefined : shown;
-  // A browser gives a covered screen no size, so FlashList would find room for every row there is.
-  const isCovered = !useIsFocused() && Platform.OS === 'web';
   const rowCount = useRef(0);
   rowCount.current = rows?.length ?? 0;
   return (
-    <Activity mode={isCovered ? 'hidden' : 'visible'}>
+    <AsleepWhileCovered>
       <RowCount value={rowCount}>
         <FlashList
           ref={list}
@@ -105,6 +116,6 @@ export function PagedList<Row>({ query, empty, topic, data, ...props }: PagedLis
           {...props}
         />
       </RowCount>
-    </Activity>
+    </AsleepWhileCovered>
   );
 }
