@@ -6,7 +6,7 @@ import { membersApi } from '@puzzle-swap/domain/members';
 import { swapBetween } from '../apps/server/src/testing/community.ts';
 import { PASSWORD } from '../apps/server/src/testing/member.ts';
 import { untilInstalled } from './support/service-worker.ts';
-import { choosePhoto, field, openTab, press, shown } from './support/steps.ts';
+import { choosePhoto, field, onDevice, openTab, press, shown } from './support/steps.ts';
 import { expect, test } from './support/test.ts';
 
 const BANNER = 'Offline: showing what was last loaded';
@@ -29,7 +29,6 @@ async function pair(community) {
   };
 }
 
-const onDevice = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
 const photosOnDevice = (page) =>
   page.evaluate(async () => (await (await caches.open('photos')).keys()).length);
 const titlesOf = async (member) =>

@@ -14,3 +14,5 @@ export async function choosePhoto(page, button, content?) {
     buffer: content ?? (await jpeg()),
   });
 }
+
+export const onDevice = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));

@@ -1,13 +1,16 @@
+import { authApi } from '@puzzle-swap/domain/auth';
 import { chatApi } from '@puzzle-swap/domain/chat';
 import { itemsApi } from '@puzzle-swap/domain/items';
 import { membersApi } from '@puzzle-swap/domain/members';
 import { swapsApi } from '@puzzle-swap/domain/swaps';
 import NetInfo from '@react-native-community/netinfo';
+import { onlineManager } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { t } from 'i18next';
 import { AppState, DeviceEventEmitter, Platform, Share } from 'react-native';
+import { readRefreshToken } from '@/platform/refresh-token';
 import { chooseServer, serverUrl } from '@/platform/server-address';
-import { signOut } from '@/platform/session';
+import { callAsGuest, signOut } from '@/platform/session';
 import { fill, find, launch, press, see, signIn, tapLink } from './testing/app';
 import { join, PASSWORD } from './testing/member';
 
@@ -151,6 +154,18 @@ test('the keyboard stays below Send, even with the offline banner pushing the sc
   });
   await waitFor(() => expect(thread()).toHaveStyle({ paddingBottom: 300 }));
   followNetwork({ isConnected: true });
+});
+
+test('a sign-out made offline reaches the server when the network returns', async () => {
+  launch();
+  await signIn(await join());
+  await find('heading', 'The table');
+  const body = { refreshToken: await readRefreshToken() };
+  onlineManager.setOnline(false);
+  await signOut();
+  onlineManager.setOnline(true);
+  await waitFor(async () => expect(await readRefreshToken()).toBeUndefined());
+  await expect(callAsGuest(authApi.refresh, { body })).rejects.toMatchObject({ status: 401 });
 });
 
 test('going back from a changed form asks first', async () => {

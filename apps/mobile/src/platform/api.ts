@@ -1,7 +1,7 @@
 import { type AnyInput, type CallOptions, createCall, send, withToken } from '@puzzle-swap/client';
 import { type Endpoint, isApiError } from '@puzzle-swap/domain/core';
 import { membersApi } from '@puzzle-swap/domain/members';
-import { checkReachability, isUnreachable } from './reachability';
+import { checkReachability, isUnreachable, withTimeLimit } from './reachability';
 import { serverUrl } from './server-address';
 import { getAccessToken, setMe, useSession } from './session';
 
@@ -25,7 +25,7 @@ export async function sendAsMember(
 ): Promise<Response> {
   try {
     return await withAccessToken((token) =>
-      send(serverUrl(), endpoint, input, withToken(token, options)),
+      send(serverUrl(), endpoint, input, withToken(token, withTimeLimit(endpoint, options))),
     );
   } catch (error) {
     // Leaving a screen aborts its calls, which says nothing about the network.

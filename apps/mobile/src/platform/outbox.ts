@@ -18,7 +18,7 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { useStorage } from './account';
 import { invalidate } from './queries';
 import { randomId } from './random-id';
-import { CALL_TIMEOUT, isUnreachable } from './reachability';
+import { isUnreachable } from './reachability';
 import type { AccountStorage } from './storage';
 
 /*
@@ -41,6 +41,8 @@ export interface WriteKind<Input = unknown, Result = unknown> {
   send(client: QueryClient, write: Queued<Input>, once: () => CallOptions): Promise<Result>;
   /** Puts the result in the cache, so that it shows before anything has been fetched again. */
   show(client: QueryClient, result: Result, write: Queued<Input>): void;
+  /** What is left to retry of a refused write, once a later one of its lane has arrived. */
+  leftAfter?(refused: Input, arrived: Input): Input | undefined;
   /** What is out of date afterwards. */
   views: Endpoint[];
 }
@@ -73,9 +75,13 @@ function refusedState(write: Queued, refusal: ErrorReply): MutationState<unknown
   };
 }
 
-function isWorthRetrying(failures: number, error: unknown): boolean {
-  if (isUnreachable(error) || isApiError(error, 'rate_limited')) return true;
-  return isApiError(error, 'server_error') && failures < TRIES_AFTER_SERVER_ERROR - 1;
+/** For one write. It counts the server's errors alone, however often the network has failed. */
+function retryRule(): (error: unknown) => boolean {
+  let serverErrors = 0;
+  return (error) =>
+    isUnreachable(error) ||
+    isApiError(error, 'rate_limited') ||
+    (isApiError(error, 'server_error') && ++serverErrors < TRIES_AFTER_SERVER_ERROR);
 }
 
 let lastOrder = 0;
@@ -85,6 +91,11 @@ function createOutbox(client: QueryClient, storage: AccountStorage) {
   const find = (id: string) =>
     cache.find({ mutationKey: [OUTBOX], exact: false, predicate: ({ meta }) => meta?.id === id });
   const store = (write: Queued) => storage.setItem(OUTBOX + write.id, JSON.stringify(write));
+  const isStored = async (id: string) => (await storage.getItem(OUTBOX + id)) !== null;
+  const refused = () =>
+    cache
+      .findAll({ mutationKey: [OUTBOX], status: 'error' })
+      .map(({ state }) => ({ ...(state.variables as Queued), refusal: asRefusal(state.error) }));
 
   function forget(id: string): void {
     const mutation = find(id);
@@ -95,29 +106,45 @@ function createOutbox(client: QueryClient, storage: AccountStorage) {
     const { id } = write;
     function once(): CallOptions {
       if (!storage.isSignedIn()) throw errors.unauthenticated();
-      return { idempotencyKey: id, signal: AbortSignal.timeout(CALL_TIMEOUT) };
+      return { idempotencyKey: id };
     }
     // Another tab may have sent it, or the member discarded it.
-    if (!(await storage.getItem(OUTBOX + id))) return undefined;
+    if (!(await isStored(id))) return undefined;
     return kind.send(client, write, once).catch((error) => {
       // It did arrive, before its photos were uploaded again under new ids.
       if (!isApiError(error, 'idempotency_key_reused')) throw error;
     });
   }
 
+  /** Otherwise Retry on an old edit would undo a newer one. */
+  async function trimRefused(kind: WriteKind, arrived: Queued): Promise<void> {
+    if (!kind.leftAfter) return;
+    const lane = kind.laneOf(arrived.input);
+    for (const write of refused()) {
+      if (write.kind !== kind.name || kind.laneOf(write.input) !== lane) continue;
+      const input = kind.leftAfter(write.input, arrived.input);
+      if (input === write.input) continue;
+      await (input && (await isStored(write.id))
+        ? replace(kind, { ...write, input })
+        : remove(write.id));
+    }
+  }
+
   function optionsOf(kind: WriteKind, write: Queued): MutationOptions<unknown, Error, Queued> {
+    const isWorthRetrying = retryRule();
     return {
       mutationKey: [OUTBOX, kind.name],
       meta: { id: write.id },
       scope: { id: kind.laneOf(write.input) },
       gcTime: Infinity,
       mutationFn: () => deliver(kind, write),
-      retry: (failures, error) => storage.isSignedIn() && isWorthRetrying(failures, error),
+      retry: (_, error) => storage.isSignedIn() && isWorthRetrying(error),
       retryDelay: (failures) => Math.min(SECOND * 2 ** failures, LONGEST_WAIT),
       async onSuccess(result) {
         await storage.removeItem(OUTBOX + write.id);
         if (result !== undefined) kind.show(client, result, write);
         forget(write.id);
+        await trimRefused(kind, write);
       },
       // Nothing is stored if the sign-in has ended, so the write goes after the next one.
       onError: (error) => find(write.id) && store({ ...write, refusal: asRefusal(error) }),
@@ -137,31 +164,42 @@ function createOutbox(client: QueryClient, storage: AccountStorage) {
         .catch(() => undefined);
   }
 
-  async function queue(kind: WriteKind, input: unknown, id = randomId()): Promise<void> {
+  async function replace(kind: WriteKind, write: Queued): Promise<void> {
+    await store(write);
+    forget(write.id);
+    start(kind, write);
+  }
+
+  async function remove(id: string): Promise<void> {
+    await storage.removeItem(OUTBOX + id);
+    forget(id);
+  }
+
+  function queue(kind: WriteKind, input: unknown, id = randomId()): Promise<void> {
     // Later than all that waits, even if the device's clock has been set back.
     lastOrder = Math.max(Date.now(), lastOrder + 1);
-    const write = { id, kind: kind.name, order: lastOrder, input };
-    await store(write);
-    forget(id);
-    start(kind, write);
+    return replace(kind, { id, kind: kind.name, order: lastOrder, input });
   }
 
   return {
     /** Resolves once the write is safe on the device. */
     add: <Input, Result>(kind: WriteKind<Input, Result>, input: Input) => queue(kind, input),
 
-    retry: <Input, Result>(kind: WriteKind<Input, Result>, { id, input }: Queued<Input>) =>
-      queue(kind, input, id),
+    /** Takes the write as it is stored: another tab may have dealt with it since. */
+    async retry<Input, Result>(kind: WriteKind<Input, Result>, { id }: Queued<Input>) {
+      const stored = await storage.getItem(OUTBOX + id);
+      return stored ? queue(kind, JSON.parse(stored).input, id) : forget(id);
+    },
 
     async discard({ id }: Queued): Promise<void> {
-      await storage.removeItem(OUTBOX + id);
-      forget(id);
+      await remove(id);
       // The next in its lane was waiting for this one.
       await client.resumePausedMutations();
     },
 
     /** Takes up what an earlier run of the app, or another tab, has left. */
     async restore(kinds: WriteKind[]): Promise<void> {
+      for (const { id } of refused()) if (!(await isStored(id))) forget(id);
       const writes = (await storage.valuesUnder(OUTBOX)).map((text): Queued => JSON.parse(text));
       for (const write of writes.sort((a, b) => a.order - b.order)) {
         const kind = kinds.find(({ name }) => name === write.kind);

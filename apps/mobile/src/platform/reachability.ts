@@ -1,15 +1,24 @@
-import { NetworkError } from '@puzzle-swap/client';
-import { isApiError, SECOND } from '@puzzle-swap/domain/core';
+import { type CallOptions, NetworkError } from '@puzzle-swap/client';
+import { type Endpoint, isApiError, SECOND } from '@puzzle-swap/domain/core';
 import { onlineManager } from '@tanstack/react-query';
 import { serverUrl } from './server-address';
 
-/** On a bad connection a call can hang for minutes, and hold up all that waits behind it. */
-export const CALL_TIMEOUT = 30 * SECOND;
+const CALL_TIMEOUT = 30 * SECOND;
 export const PROBE_TIMEOUT = 8 * SECOND;
 const PROBE_INTERVAL = 3 * SECOND;
 
 export function isUnreachable(error: unknown): boolean {
   return error instanceof NetworkError || isApiError(error, 'unavailable');
+}
+
+/** On a bad connection a call can hang for minutes, and hold up all that waits behind it. */
+export function withTimeLimit(endpoint: Endpoint, options: CallOptions = {}): CallOptions {
+  if (endpoint.upload || endpoint.slow) return options;
+  // `AbortSignal.any` is too new for the Safari of older iPhones.
+  const either = new AbortController();
+  for (const signal of [options.signal, AbortSignal.timeout(CALL_TIMEOUT)])
+    signal?.addEventListener('abort', () => either.abort());
+  return { ...options, signal: either.signal };
 }
 
 let isProbing = false;

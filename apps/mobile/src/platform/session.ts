@@ -6,7 +6,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager, replaceEqualDeep } from '@tanstack/react-query';
 import { removeCopies } from './photo-copies';
 import { forgetDownloadedPhotos } from './photo-store';
-import { CALL_TIMEOUT, PROBE_TIMEOUT } from './reachability';
+import { PROBE_TIMEOUT, withTimeLimit } from './reachability';
 import { authHeaders, readRefreshToken, saveRefreshToken } from './refresh-token';
 import { serverUrl } from './server-address';
 import { useSession } from './session-state';
@@ -15,12 +15,12 @@ import { storageOf, upgradeStorage } from './storage';
 export { useSession };
 
 export const MEMBER_KEY = 'member';
-/** Set while the server has not heard of a sign-out. Only it can remove a browser's cookie. */
+/** The server that has yet to hear of a sign-out. Until it does, the refresh token is kept to name it. */
 const SIGN_OUT_OWED_KEY = 'signOutOwed';
 
 /** For calls that need no access token, such as those that obtain one. */
 export const callAsGuest = createCall((endpoint, input, options) =>
-  send(serverUrl(), endpoint, input, { ...options, headers: authHeaders }),
+  send(serverUrl(), endpoint, input, { ...withTimeLimit(endpoint, options), headers: authHeaders }),
 );
 
 function showMe(me: Me | null): void {
@@ -43,7 +43,7 @@ export async function restoreSession(): Promise<void> {
 }
 
 export async function startSession({ accessToken, refreshToken, user }: Session): Promise<void> {
-  // A new sign-in has replaced the cookie that was to be removed.
+  // A new sign-in has replaced the token that was to be removed.
   if (!useSession.getState().me) await AsyncStorage.removeItem(SIGN_OUT_OWED_KEY);
   await saveRefreshToken(refreshToken);
   const saved = setMe(user);
@@ -56,13 +56,17 @@ async function endSession(): Promise<void> {
   await Promise.all([setMe(null), saveRefreshToken(undefined)]);
 }
 
-async function settleSignOut(refreshToken?: string): Promise<void> {
-  if (!(await AsyncStorage.getItem(SIGN_OUT_OWED_KEY))) return;
-  const signal = AbortSignal.timeout(PROBE_TIMEOUT);
-  await callAsGuest(authApi.signOut, { body: { refreshToken } }, { signal }).then(
-    () => AsyncStorage.removeItem(SIGN_OUT_OWED_KEY),
+async function settleSignOut(): Promise<void> {
+  const refreshToken = await readRefreshToken();
+  const server = await AsyncStorage.getItem(SIGN_OUT_OWED_KEY);
+  if (server === null) return;
+  const options = { signal: AbortSignal.timeout(PROBE_TIMEOUT), headers: authHeaders };
+  const heard = await send(server, authApi.signOut, { body: { refreshToken } }, options).catch(
     () => undefined,
   );
+  // Someone may have signed in meanwhile, and the token is then theirs.
+  if (!heard || (await AsyncStorage.getItem(SIGN_OUT_OWED_KEY)) === null) return;
+  await Promise.all([AsyncStorage.removeItem(SIGN_OUT_OWED_KEY), saveRefreshToken(undefined)]);
 }
 
 onlineManager.subscribe((isOnline) => isOnline && void settleSignOut());
@@ -72,18 +76,16 @@ export async function signOut(): Promise<void> {
   const { me } = useSession.getState();
   if (!me) return;
   const storage = storageOf(me.id);
-  await AsyncStorage.setItem(SIGN_OUT_OWED_KEY, 'true');
-  if (onlineManager.isOnline()) await settleSignOut(await readRefreshToken());
-  await Promise.all([endSession(), storage.wipe(), removeCopies(me.id), forgetDownloadedPhotos()]);
+  await AsyncStorage.setItem(SIGN_OUT_OWED_KEY, serverUrl());
+  if (onlineManager.isOnline()) await settleSignOut();
+  await Promise.all([setMe(null), storage.wipe(), removeCopies(me.id), forgetDownloadedPhotos()]);
 }
 
 async function refresh(asked: Me): Promise<string> {
   const isStillHere = () => useSession.getState().me?.id === asked.id;
-  const session = await callAsGuest(
-    authApi.refresh,
-    { body: { refreshToken: await readRefreshToken() } },
-    { signal: AbortSignal.timeout(CALL_TIMEOUT) },
-  ).catch(async (error) => {
+  const session = await callAsGuest(authApi.refresh, {
+    body: { refreshToken: await readRefreshToken() },
+  }).catch(async (error) => {
     // Only the server's refusal signs anyone out, never a network error.
     if (isApiError(error, 'unauthenticated') && isStillHere()) await endSession();
     throw error;

@@ -61,8 +61,9 @@ function serialize({ clientState, ...client }: PersistedClient): string {
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .map(serializeQuery)
     .filter(({ length }) => {
-      room -= length;
-      return room >= 0;
+      const fits = length <= room;
+      if (fits) room -= length;
+      return fits;
     });
   return withField(client, 'clientState', `{"mutations":[],"queries":[${queries.join()}]}`);
 }

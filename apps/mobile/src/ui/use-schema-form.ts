@@ -58,9 +58,17 @@ export function useSchemaForm<Values extends object, S extends z.ZodType>(
     form.setFieldValue(name as never, value as never);
   }
 
+  /** Takes what is now stored, into the fields that the member has not changed. */
+  function follow(stored: Values): void {
+    for (const name of Object.keys(stored) as Name[])
+      if (evaluate(values[name], saved[name])) set(name, stored[name]);
+    setSaved(stored);
+  }
+
   return {
     values,
     set,
+    follow,
     errorOf,
     submit: () => void (form.state.isSubmitting || form.handleSubmit()),
     isSubmitting,

@@ -10,6 +10,8 @@ export interface Endpoint {
   body?: z.ZodType;
   /** The request is a multipart form with one part, `file`. */
   upload?: true;
+  /** It may take minutes, so a client should not give up on it as soon as on others. */
+  slow?: true;
   /** Absent when the reply is 204, or is not JSON. */
   reply?: z.ZodType;
   status?: 201;

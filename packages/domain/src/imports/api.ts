@@ -130,6 +130,7 @@ export const importsApi = {
     summary: 'Correct how a file is read, and preview it again',
     params: idParams,
     body: mappingSchema.partial(),
+    slow: true,
     reply: previewSchema,
   }),
   confirm: endpoint({
@@ -137,6 +138,7 @@ export const importsApi = {
     path: '/imports/:id/confirm',
     summary: 'Add every previewed item to your box as a draft, or none',
     params: idParams,
+    slow: true,
     reply: importSchema,
   }),
   get: endpoint({
@@ -158,6 +160,7 @@ export const importsApi = {
     path: '/imports/:id/undo',
     summary: "Remove an import's drafts that you have not touched since",
     params: idParams,
+    slow: true,
     reply: z.object({ removedCount: z.int() }),
   }),
   exportBox: endpoint({
@@ -167,5 +170,6 @@ export const importsApi = {
     query: z.object({
       language: queryParam(languageSchema).describe('Of the spreadsheet; yours unless given'),
     }),
+    slow: true,
   }),
 };

@@ -1,6 +1,6 @@
 import { itemsApi } from '@puzzle-swap/domain/items';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ShownItem } from '@/features/items/save-item';
 import { useForgetDeleted } from '@/features/items/use-forget-deleted';
@@ -12,7 +12,7 @@ import { Button } from '@/ui/Button';
 import { goBack, Screen } from '@/ui/Screen';
 import { Confirm } from '@/ui/Sheet';
 import { Unloaded } from '@/ui/States';
-import { draftOf } from './draft';
+import { changedFields, draftOf } from './draft';
 import { ItemForm } from './ItemForm';
 import { useItemForm } from './use-item-form';
 import { useSaveEdit } from './use-save-edit';
@@ -47,10 +47,26 @@ function DeleteButton({ id, onDeleted }: { id: string; onDeleted(): void }) {
   );
 }
 
-function EditForm({ opened }: { opened: ShownItem }) {
-  const { t } = useTranslation();
+/** The editor opens from the cache, and a newer state of the item may come at any moment. */
+function useEditForm(first: ShownItem, latest: ShownItem | undefined) {
+  const [opened, setOpened] = useState(first);
   const save = useSaveEdit(opened);
   const form = useItemForm(draftOf(opened), (item) => save(item).then(goBack));
+
+  const follow = useEffectEvent((updatedAt: string | undefined) => {
+    if (!latest || updatedAt === opened.updatedAt) return;
+    const touched = changedFields(draftOf(opened), form.values);
+    const next = { ...latest, ...Object.fromEntries(touched.map((name) => [name, opened[name]])) };
+    setOpened(next);
+    form.follow(draftOf(next));
+  });
+  useEffect(() => follow(latest?.updatedAt), [latest?.updatedAt]);
+  return form;
+}
+
+function EditForm({ opened, latest }: { opened: ShownItem; latest: ShownItem | undefined }) {
+  const { t } = useTranslation();
+  const form = useEditForm(opened, latest);
   const [isDeleted, setDeleted] = useState(false);
   // After the render that lifts the question about unsaved changes.
   useEffect(() => {
@@ -69,7 +85,7 @@ export function EditItemScreen() {
   // Held, so that nothing which happens to the item meanwhile takes away what is being typed.
   const [opened, setOpened] = useState(item);
   if (item && !opened) setOpened(item);
-  if (opened) return <EditForm opened={opened} />;
+  if (opened) return <EditForm opened={opened} latest={item} />;
   return (
     <Screen title={t('editor.editTitle')}>
       <Unloaded query={query} />

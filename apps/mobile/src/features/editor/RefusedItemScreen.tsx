@@ -7,7 +7,7 @@ import { useFieldErrorText } from '@/i18n/errors';
 import { type Queued, useOutbox, useQueued } from '@/platform/outbox';
 import { goBack, Screen } from '@/ui/Screen';
 import { Empty } from '@/ui/States';
-import { changedFields, draftOf } from './draft';
+import { draftOf, withChanges } from './draft';
 import { ItemForm } from './ItemForm';
 import { useItemForm } from './use-item-form';
 
@@ -18,8 +18,7 @@ function RefusedForm({ write }: { write: Queued<ItemWrite> }) {
   // An item that was deleted meanwhile can only come back as a new one.
   const edit = refusal?.code === 'not_found' ? undefined : input.edit;
   const form = useItemForm(draftOf(input.item), async (item) => {
-    const fields = [...new Set([...(edit?.fields ?? []), ...changedFields(input.item, item)])];
-    await outbox.add(saveItem, { item, edit: edit && { id: edit.id, fields } });
+    await outbox.add(saveItem, { item, edit: edit && withChanges(edit, input.item, item) });
     await outbox.discard(write);
     goBack();
   });

@@ -1,6 +1,6 @@
 import type { Category, Condition, Delivery, GameLanguage } from '@puzzle-swap/domain/items';
-import type { ItemContent, ItemField } from '@/features/items/save-item';
-import type { AnyPhoto } from '@/features/photos/uploads';
+import type { ItemContent, ItemEdit, ItemField } from '@/features/items/save-item';
+import { type AnyPhoto, keyOfPhoto } from '@/features/photos/uploads';
 import { readWholeNumber } from '@/ui/number-input';
 
 /** An item as the editor's controls hold it. */
@@ -68,6 +68,17 @@ export function toItemInput(draft: Draft) {
 
 export function changedFields<T extends Draft | ItemContent>(before: T, after: T): ItemField[] {
   return FIELDS.filter((field) => JSON.stringify(before[field]) !== JSON.stringify(after[field]));
+}
+
+/** Adds to an edit what has changed between two states of its item. */
+export function withChanges(edit: ItemEdit, before: ItemContent, after: ItemContent): ItemEdit {
+  const kept = after.photos.map(keyOfPhoto);
+  const removed = before.photos.filter((photo) => !kept.includes(keyOfPhoto(photo)));
+  return {
+    id: edit.id,
+    fields: [...new Set([...edit.fields, ...changedFields(before, after)])],
+    removedPhotos: [...(edit.removedPhotos ?? []), ...removed],
+  };
 }
 
 /** What tends to hold for a whole shelf, and so starts off the next item. */

@@ -1,5 +1,12 @@
-import { type Condition, type Item, type ItemInput, itemsApi } from '@puzzle-swap/domain/items';
-import { type AnyPhoto, uploaded } from '@/features/photos/uploads';
+import {
+  type Condition,
+  ITEM_LIMITS,
+  type Item,
+  type ItemInput,
+  itemsApi,
+} from '@puzzle-swap/domain/items';
+import type { QueryClient } from '@tanstack/react-query';
+import { type AnyPhoto, knownIdOf, uploaded } from '@/features/photos/uploads';
 import { call } from '@/platform/api';
 import type { Queued, WriteKind } from '@/platform/outbox';
 import { keyOf } from '@/platform/queries';
@@ -15,15 +22,34 @@ export interface ItemContent extends Omit<ItemInput, 'photos' | 'condition' | 's
 
 export type ItemField = keyof ItemContent;
 
+export interface ItemEdit {
+  id: string;
+  /** Only these are sent, so edits from another device stand. */
+  fields: ItemField[];
+  /** So do the photos that it has added: only these are taken away. */
+  removedPhotos?: AnyPhoto[];
+}
+
 export interface ItemWrite {
   /** The whole item as the member left it, so that nothing is lost if the write is refused. */
   item: ItemContent;
-  /** Absent for a new item. Only these fields are sent, so edits from another device stand. */
-  edit?: { id: string; fields: ItemField[] };
+  /** Absent for a new item. */
+  edit?: ItemEdit;
 }
 
 function changesOf({ item, edit }: ItemWrite): Partial<ItemContent> {
   return edit ? Object.fromEntries(edit.fields.map((field) => [field, item[field]])) : item;
+}
+
+async function photosToSave(client: QueryClient, photos: AnyPhoto[], edit: ItemEdit | undefined) {
+  const chosen = await Promise.all(photos.map((photo) => uploaded(client, photo)));
+  if (!edit) return chosen;
+  const seen = [...photos, ...(edit.removedPhotos ?? [])].map((photo) => knownIdOf(client, photo));
+  const stored = await call(itemsApi.get, { params: { id: edit.id } });
+  const addedElsewhere = stored.photos
+    .filter(({ publicId }) => !seen.includes(publicId))
+    .map(({ publicId }) => ({ publicId }));
+  return [...chosen, ...addedElsewhere].slice(0, ITEM_LIMITS.photos.max);
 }
 
 export const saveItem: WriteKind<ItemWrite, Item> = {
@@ -31,7 +57,7 @@ export const saveItem: WriteKind<ItemWrite, Item> = {
   laneOf: ({ edit }) => edit?.id ?? 'new items',
   async send(client, { input }, once) {
     const { photos, ...fields } = changesOf(input);
-    const ids = photos && (await Promise.all(photos.map((photo) => uploaded(client, photo))));
+    const ids = photos && (await photosToSave(client, photos, input.edit));
     const body = { ...fields, photos: ids } as ItemInput;
     return input.edit
       ? call(itemsApi.update, { params: { id: input.edit.id }, body }, once())
@@ -41,6 +67,12 @@ export const saveItem: WriteKind<ItemWrite, Item> = {
     client.setQueryData(keyOf(itemsApi.get, { params: { id: saved.id } }), saved);
     changeBox(client, (items) => items.map((item) => (item.id === saved.id ? saved : item)));
     if (!input.edit) addToBox(client, saved);
+  },
+  leftAfter(refused, arrived) {
+    if (!refused.edit) return refused;
+    const fields = refused.edit.fields.filter((field) => !arrived.edit?.fields.includes(field));
+    if (fields.length === 0) return undefined;
+    return { item: { ...refused.item, ...changesOf(arrived) }, edit: { ...refused.edit, fields } };
   },
   views: OWN_ITEM_VIEWS,
 };

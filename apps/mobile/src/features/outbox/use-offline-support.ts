@@ -8,7 +8,7 @@ import { type ItemWrite, saveItem } from '@/features/items/save-item';
 import { useMe, useStorage } from '@/platform/account';
 import { OUTBOX, type Queued, useOutbox } from '@/platform/outbox';
 import { sweepCopies } from '@/platform/photo-copies';
-import { useComeback } from '@/platform/use-comeback';
+import { onComeback, useComeback } from '@/platform/use-comeback';
 import { DRAFT } from '@/platform/use-remembered';
 import { showToast } from '@/ui/Toast';
 import { warmCache } from './warm-cache';
@@ -52,9 +52,16 @@ export function useOfflineSupport(): void {
       const unsent = await Promise.all([OUTBOX, DRAFT].map(storage.valuesUnder));
       await sweepCopies(memberId, unsent.flat());
     }
-    // Whatever fails here is tried again at the next start.
+    // Whatever fails here is tried again later.
     const tidy = () => Promise.allSettled([sweep(), warmCache(client)]);
-    const timer = setTimeout(tidy, HOUSEKEEPING_DELAY);
-    return () => clearTimeout(timer);
+    let timer = setTimeout(tidy, HOUSEKEEPING_DELAY);
+    const stopListening = onComeback(() => {
+      clearTimeout(timer);
+      timer = setTimeout(() => warmCache(client).catch(() => {}), HOUSEKEEPING_DELAY);
+    });
+    return () => {
+      stopListening();
+      clearTimeout(timer);
+    };
   }, [client, storage, memberId]);
 }

@@ -26,6 +26,12 @@ export async function uploaded(client: QueryClient, photo: AnyPhoto) {
   return { publicId };
 }
 
+/** Undefined for a copy that has not been uploaded. */
+export function knownIdOf(client: QueryClient, photo: AnyPhoto): string | undefined {
+  return (typeof photo === 'string' ? client.getQueryData(uploadOf(photo).queryKey) : photo)
+    ?.publicId;
+}
+
 /** The fault is the file's own, so waiting or trying again will not help. */
 export function isUnusable(error: unknown): boolean {
   return ['not_a_photo', 'photo_too_large', 'photo_lost'].some((code) => isApiError(error, code));
