@@ -19,11 +19,14 @@ export default defineConfig(({ mode }) => {
     ...SUITES[mode as keyof typeof SUITES],
     dir: 'apps/server',
     hookTimeout: MINUTE,
+    isolate: false,
     provide: { seed, effort: isSoak ? 20 : 1 },
   };
   const postgresSetup = 'apps/server/src/testing/postgres-setup.ts';
   return {
     test: {
+      // The default leaves one core free, which on two cores is half of them.
+      maxWorkers: '100%',
       projects: [
         ...(mode === 'test'
           ? [{ test: { name: 'domain', include: ['packages/**/*.test.ts'] } }]

@@ -9,16 +9,19 @@ const hasChromium = provide(findChromium, 'chromium');
 const databases = hasPostgres ? '' : '--project !postgres';
 const inBrowser = (step: string) => (hasChromium ? [step] : []);
 
+const ACCEPTANCE_CHECKS = '"Check [0-9]+:"';
 const QUICK = [
   'lint',
   'types',
   'imports',
+  'unused',
   `test:server -- ${databases}`,
   'test:phone',
-  ...inBrowser('test:e2e'),
+  ...inBrowser(`test:e2e -- --grep ${ACCEPTANCE_CHECKS}`),
 ];
 const SLOW = [
   'build:phone',
+  ...inBrowser(`test:e2e -- --grep-invert ${ACCEPTANCE_CHECKS}`),
   ...inBrowser('test:screens'),
   `test:server -- --mode slow ${databases}`,
 ];
