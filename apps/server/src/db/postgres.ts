@@ -1,9 +1,10 @@
 import { setTimeout } from 'node:timers/promises';
 import { errors, SECOND } from '@puzzle-swap/domain/core';
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { sql } from 'kysely';
 import pg from 'pg';
 import type { Database } from './database.ts';
-import type { Db, Tables } from './tables/index.ts';
+import { isRead, pipelined } from './pipelined.ts';
+import type { Db } from './tables/index.ts';
 
 // Serialization failure, deadlock, and a duplicate key that a second look will see.
 const CONFLICTS = new Set(['40001', '40P01', '23505']);
@@ -45,11 +46,7 @@ const statementNames = new Map<string, string>();
 
 /** Names a read, so that each connection parses and plans it once instead of on every call. */
 function statementName(text: string): string | undefined {
-  if (
-    !statementNames.has(text) &&
-    statementNames.size < MAX_PREPARED &&
-    text.startsWith('select')
-  ) {
+  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED && isRead(text)) {
     statementNames.set(text, `read_${statementNames.size}`);
   }
   return statementNames.get(text);
@@ -57,14 +54,15 @@ function statementName(text: string): string | undefined {
 
 function prepareReads(client: pg.PoolClient): void {
   const query = client.query.bind(client);
-  client.query = ((text: string, values?: unknown[]) =>
-    query({ name: statementName(text), text, values })) as typeof query;
+  client.query = ((text: string, values: unknown[], callback: () => void) =>
+    query({ name: statementName(text), text, values }, callback)) as typeof query;
 }
 
 export function openPostgres(url: string, onConnectionLost: (error: Error) => void): Database {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT,
+    pipeline: true,
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECT_TIMEOUT,
   });
@@ -75,6 +73,6 @@ export function openPostgres(url: string, onConnectionLost: (error: Error) => vo
     client.on('error', ignore).once('error', onConnectionLost);
     prepareReads(client);
   });
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const db = pipelined(pool);
   return { db, transaction: (work) => serializable(db, work) };
 }
