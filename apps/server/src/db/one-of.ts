@@ -6,10 +6,11 @@ import type { Db } from './tables/index.ts';
 export function oneOf(
   db: Db,
   column: string | RawBuilder<unknown>,
-  values: string[],
+  values: readonly string[],
 ): RawBuilder<SqlBool> {
   const left = typeof column === 'string' ? sql.ref(column) : column;
+  // A list whose length PostgreSQL can see has it plan the statement again on every call.
   return isPostgres(db)
-    ? sql`${left} = any(${values}::text[])`
+    ? sql`${left} = any((select ${values}::text[])::text[])`
     : sql`${left} in (select value from json_each(${JSON.stringify(values)}))`;
 }

@@ -1,7 +1,8 @@
 import { errors } from '@puzzle-swap/domain/core';
 import { memberErrors } from '@puzzle-swap/domain/members';
+import DataLoader from 'dataloader';
 import type { FastifyRequest } from 'fastify';
-import { compiledOnce } from '../db/compiled-once.ts';
+import { oneOf } from '../db/one-of.ts';
 import type { Db, Row } from '../db/tables/index.ts';
 import type { Context } from '../kernel/context.ts';
 import type { Access } from '../kernel/feature.ts';
@@ -21,20 +22,19 @@ export function hasCompleteProfile(user: Pick<Row<'users'>, 'displayName' | 'geo
   return user.displayName !== '' && user.geohash5 !== '';
 }
 
-function callerQuery(db: Db, { sessionId }: { sessionId: string }) {
-  return db
+async function findCallers(db: Db, sessionIds: readonly string[]) {
+  const callers = await db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .selectAll('users')
     .select('sessions.id as sessionId')
-    .where('sessions.id', '=', sessionId);
+    .where(oneOf(db, 'sessions.id', sessionIds))
+    .execute();
+  const bySession = new Map(callers.map((caller) => [caller.sessionId, caller]));
+  return sessionIds.map((id) => bySession.get(id));
 }
 
-const findCallers = compiledOnce(callerQuery);
-
-/** Reads the sign-in afresh, so that sign-out, suspension and deletion bite on the next call. */
-export async function authorize(db: Db, sessionId: string, access: Access): Promise<Caller> {
-  const [caller] = await findCallers(db, { sessionId });
+function admit(caller: Caller | undefined, access: Access): Caller {
   if (!caller || caller.status === 'deleting') throw errors.unauthenticated();
   if (access === 'account') return caller;
   if (caller.status === 'suspended') throw memberErrors.suspended();
@@ -44,6 +44,27 @@ export async function authorize(db: Db, sessionId: string, access: Access): Prom
   return caller;
 }
 
+/** Reads the sign-in afresh, so that sign-out, suspension and deletion bite on the next call. */
+export async function authorize(db: Db, sessionId: string, access: Access): Promise<Caller> {
+  const [caller] = await findCallers(db, [sessionId]);
+  return admit(caller, access);
+}
+
+const lookUps = new WeakMap<Db, DataLoader<string, Caller | undefined>>();
+
+/** Calls that arrive together share one query. Nothing is remembered from one to the next. */
+function lookUpWithOthers(db: Db, sessionId: string): Promise<Caller | undefined> {
+  let lookUp = lookUps.get(db);
+  if (!lookUp) {
+    lookUp = new DataLoader((ids) => findCallers(db, ids), {
+      cache: false,
+      batchScheduleFn: setImmediate,
+    });
+    lookUps.set(db, lookUp);
+  }
+  return lookUp.load(sessionId);
+}
+
 export async function authenticate(
   context: Context,
   token: string,
@@ -51,5 +72,5 @@ export async function authenticate(
 ): Promise<Caller> {
   const claims = context.accessTokens.read(token);
   if (!claims) throw errors.unauthenticated();
-  return authorize(context.db, claims.sid, access);
+  return admit(await lookUpWithOthers(context.db, claims.sid), access);
 }

@@ -16,6 +16,16 @@ export interface RateLimit {
 export const READ_LIMIT: RateLimit = { max: 600, per: MINUTE };
 export const WRITE_LIMIT: RateLimit = { max: 120, per: MINUTE };
 
+/** Only a refusal says how much of the allowance is left. */
+export const RATE_LIMIT_PLUGIN = {
+  global: false,
+  addHeadersOnExceeding: {
+    'x-ratelimit-limit': false,
+    'x-ratelimit-remaining': false,
+    'x-ratelimit-reset': false,
+  },
+};
+
 const allowance = ({ config }: Context, { max }: RateLimit) =>
   Math.ceil(max * config.RATE_LIMIT_FACTOR);
 

@@ -27,3 +27,20 @@ test('a form reaches a route without a body, and no other', async ({ community }
   expect(await statusOf('/json', encoded)).toBe(415);
   expect(await statusOf('/json', multipart)).toBe(400);
 });
+
+test('data is neither cached nor run, and the web app loads only from its own host', async ({
+  community,
+}) => {
+  const headersOf = async (path) => Object.fromEntries((await fetch(community.url + path)).headers);
+  for (const path of ['/community', '/me', '/nowhere']) {
+    expect(await headersOf(path)).toMatchObject({
+      'cache-control': 'no-store',
+      'content-security-policy': expect.stringContaining("default-src 'none'"),
+      'x-content-type-options': 'nosniff',
+    });
+  }
+  expect(await headersOf('/app/box')).toMatchObject({
+    'content-security-policy': expect.stringContaining("default-src 'self'"),
+    'referrer-policy': 'no-referrer',
+  });
+});

@@ -1,42 +1,23 @@
-import { IncomingMessage, ServerResponse } from 'node:http';
-import { Socket } from 'node:net';
 import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import websocket from '@fastify/websocket';
 import { errors, invalidInput, MINUTE, validate } from '@puzzle-swap/domain/core';
 import Fastify, { errorCodes, type FastifyInstance, type FastifyReply } from 'fastify';
-import helmet from 'helmet';
 import type { z } from 'zod';
 import type { Context } from '../kernel/context.ts';
 import type { Route } from '../kernel/feature.ts';
 import { toApiError } from './errors.ts';
 import { serveOpenApi } from './openapi.ts';
+import { RATE_LIMIT_PLUGIN } from './rate-limit.ts';
 import { logRequests } from './request-log.ts';
+import { addHeaders, DATA_HEADERS } from './security-headers.ts';
 import { SOCKET_LIMITS } from './socket-limits.ts';
 import { serveWebApp } from './web-app.ts';
 
 const MAX_JSON_BYTES = 64 * 1024;
 // Enough for the largest photo on a slow connection.
 const REQUEST_TIMEOUT = 5 * MINUTE;
-
-const CONTENT_SECURITY = {
-  'img-src': ["'self'", 'data:', 'blob:'],
-  'connect-src': ["'self'", 'data:', 'blob:'],
-  'script-src': ["'self'", "'wasm-unsafe-eval'"],
-  'font-src': ["'self'"],
-  'style-src': ["'self'", "'unsafe-inline'"],
-  // A club's local network has no HTTPS to upgrade to.
-  'upgrade-insecure-requests': null,
-};
-
-/** Asked of helmet once: they are the same for every reply. */
-function securityHeaders() {
-  const request = new IncomingMessage(new Socket());
-  const response = new ServerResponse(request);
-  helmet({ contentSecurityPolicy: { directives: CONTENT_SECURITY } })(request, response, () => {});
-  return { ...response.getHeaders() };
-}
 
 function readJsonWithZod(app: FastifyInstance): void {
   const parse = app.getDefaultJsonParser('error', 'error');
@@ -89,12 +70,8 @@ export async function createHttpServer(
   ignoreForms(app);
   logRequests(app, context);
 
-  const secure = securityHeaders();
-  app.addHook('onRequest', (_, response, done) => {
-    response.headers(secure);
-    done();
-  });
-  await app.register(rateLimit, { global: false });
+  addHeaders(app, DATA_HEADERS);
+  await app.register(rateLimit, RATE_LIMIT_PLUGIN);
   await app.register(cookie, { hook: false });
   await app.register(multipart);
   await app.register(websocket, { options: { maxPayload: SOCKET_LIMITS.frameBytes } });

@@ -3,6 +3,7 @@ import fastifyStatic from '@fastify/static';
 import { errors } from '@puzzle-swap/domain/core';
 import type { FastifyInstance } from 'fastify';
 import { WEB_APP_DIR } from '../platform/paths.ts';
+import { addHeaders, pageHeaders } from './security-headers.ts';
 
 const HASHED_FILE = /[.-][0-9a-f]{32}[.@]/;
 
@@ -10,6 +11,7 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
   app.get('/', { schema: { hide: true } }, (_, response) => response.redirect('/app/'));
   await app.register(
     async (webApp) => {
+      addHeaders(webApp, pageHeaders());
       await webApp.register(fastifyStatic, {
         root: WEB_APP_DIR,
         preCompressed: true,

@@ -29,7 +29,6 @@ export const account: Feature = {
         const archive = await openArchive(context, params.id, query);
         response.type('application/zip').headers({
           'content-disposition': 'attachment; filename="puzzle-swap.zip"',
-          'cache-control': 'no-store',
         });
         return archive;
       },
