@@ -110,11 +110,14 @@ async function choose(db: Db, filters: TableFilters, country: string): Promise<s
   if (shortcuts.size === 0) return undefined;
   const code = ['barcode', 'setNumber'].find((name) => shortcuts.has(name));
   const obvious = code ?? (await smallestUnder(db, FEW, shortcuts));
-  if (obvious || (await walkFillsPage(db, filters, country))) return obvious;
+  // Nearly all that a longer shortcut led to would be too far, and a few tiles are soon walked.
+  if (obvious || filters.scope === 'near') return obvious;
+  if (await walkFillsPage(db, filters, country)) return undefined;
 
   // A word's shortcut tests the other words too, so when only words are asked it leads to few.
   const { words, brand: _, ...others } = filterConditions(filters, country);
   const [longestWord] = words && !Object.values(others).some(Boolean) ? shortcuts.keys() : [];
+  if (longestWord && shortcuts.size === 1) return longestWord;
   return (await smallestUnder(db, TOO_MANY, shortcuts)) ?? longestWord;
 }
 

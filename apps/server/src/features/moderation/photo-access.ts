@@ -4,19 +4,16 @@ import { getUser } from '../members/queries.ts';
 /** A member's photos keep their plain addresses only where no moderator has put them out of sight. */
 export async function updatePhotoAccess({ db }: Write, memberId: string): Promise<void> {
   const items = db.selectFrom('items').select('id').where('ownerId', '=', memberId);
+  // A union, since with `or` PostgreSQL reads every attachment there is.
+  const member = db.selectFrom('users').select('id').where('id', '=', memberId);
   const attachments = db.updateTable('attachments');
-  await attachments
-    .set({ isPublic: 0 })
-    .where((eb) => eb('holderId', '=', memberId).or('holderId', 'in', items))
-    .execute();
+  await attachments.set({ isPublic: 0 }).where('holderId', 'in', items.unionAll(member)).execute();
   await db.updateTable('uploads').set({ isPublic: 0 }).where('ownerId', '=', memberId).execute();
   if ((await getUser(db, memberId)).status !== 'active') return;
 
   await attachments
     .set({ isPublic: 1 })
-    .where((eb) =>
-      eb('holderId', '=', memberId).or('holderId', 'in', items.where('status', '<>', 'hidden')),
-    )
+    .where('holderId', 'in', items.where('status', '<>', 'hidden').unionAll(member))
     .execute();
   await db
     .updateTable('uploads')
