@@ -62,6 +62,8 @@ export async function openSqlite(path: string): Promise<Database> {
   file.pragma('foreign_keys = ON');
   file.pragma('secure_delete = ON');
   file.pragma(`mmap_size = ${2 ** 32}`);
+  // In KB. Reads go through the mapping, so the cache holds little but recent writes.
+  file.pragma('cache_size = -4000');
 
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 500,

@@ -18,7 +18,7 @@ import { removeUntouched } from './undo.ts';
  * out those of an import that is still `writing`, so they all appear with its last commit.
  */
 
-const BATCH = 50;
+const BATCH = 25;
 /** A writer silent for this long has died with its server. */
 const WRITER_LEASE = 2 * MINUTE;
 
