@@ -124,7 +124,12 @@ function ItemDetail({ item }: { item: ShownItem }) {
             <ShareButton title={item.title} path={`/items/${item.id}`} ground="card" />
           )}
           {!isOwn && item.status === 'swappable' && <HeartButton itemId={item.id} />}
-          <SafetyMenu leave member={item.owner} about={{ type: 'item', id: item.id }} />
+          <SafetyMenu
+            leave
+            ground="card"
+            member={item.owner}
+            about={{ type: 'item', id: item.id }}
+          />
         </Row>
       </View>
       {requesting && <RequestSheet item={item} onClose={() => setRequesting(false)} />}

@@ -10,6 +10,7 @@ import { IconButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { MenuRow } from '@/ui/MenuRow';
 import { Sheet } from '@/ui/Sheet';
+import type { Tone } from '@/ui/theme';
 import { type Reportable, ReportSheet } from './ReportSheet';
 
 interface SafetyMenuProps {
@@ -18,9 +19,11 @@ interface SafetyMenuProps {
   about?: Reportable;
   /** The screen is one that a block takes away. */
   leave?: boolean;
+  /** For a button that lies over a photo. */
+  ground?: Tone;
 }
 
-export function SafetyMenu({ member, about, leave }: SafetyMenuProps) {
+export function SafetyMenu({ member, about, leave, ground }: SafetyMenuProps) {
   const { t } = useTranslation();
   const me = useMe();
   const [open, setOpen] = useState<'menu' | 'block' | Reportable>();
@@ -32,7 +35,7 @@ export function SafetyMenu({ member, about, leave }: SafetyMenuProps) {
     <>
       <IconButton
         icon={Ellipsis}
-        ground="card"
+        ground={ground}
         label={t('moderation.more')}
         onPress={() => setOpen('menu')}
       />
