@@ -5,7 +5,6 @@ import { existsSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { constants } from 'node:os';
 import { fileURLToPath } from 'node:url';
-import { ALLOCATOR } from './allocator.js';
 
 const require = createRequire(import.meta.url);
 const pinned = require('node/package.json');
@@ -14,14 +13,10 @@ const pinned = require('node/package.json');
 const source = new URL('../apps/server/src/cli.ts', import.meta.url);
 const cli = existsSync(source) ? source : new URL('../dist/server/cli.js', import.meta.url);
 
-const args = [fileURLToPath(cli), ...process.argv.slice(2)];
-const env = { ...ALLOCATOR, ...process.env };
-
 function handOver() {
   const node = require.resolve('node/package.json').replace(/package\.json$/, pinned.bin.node);
   // The channel closes if this process is killed outright, which tells the server to stop.
-  const child = spawn(node, args, {
-    env,
+  const child = spawn(node, [fileURLToPath(cli), ...process.argv.slice(2)], {
     stdio: ['inherit', 'inherit', 'inherit', 'ipc'],
   });
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => child.kill(signal));
@@ -32,7 +27,5 @@ function handOver() {
   });
 }
 
-if (process.versions.node !== pinned.version) handOver();
-else if (process.platform === 'linux')
-  process.execve(process.execPath, [process.execPath, ...args], env);
-else await import(cli);
+if (process.versions.node === pinned.version) await import(cli);
+else handOver();

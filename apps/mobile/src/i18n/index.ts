@@ -1,4 +1,4 @@
-import 'intl-pluralrules';
+import './plural-rules';
 import { type Language, languageSchema } from '@puzzle-swap/domain/members';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';

@@ -1,46 +1,69 @@
 import DataLoader from 'dataloader';
-import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import { Kysely, PostgresDialect, type PostgresPool } from 'kysely';
 import type pg from 'pg';
 import type { Db, Tables } from './tables/index.ts';
 
 /** A slow read holds up those sent after it, and a batch keeps only one of the database's cores busy. */
 const MAX_BATCH = 8;
+/** Each one costs memory in every connection. */
+const MAX_PREPARED = 500;
 
-type Statement = [text: string, values: unknown[]];
+const isRead = (text: string) => text.startsWith('select');
 
-export const isRead = (text: string) => text.startsWith('select');
+const names = new Map<string, string>();
 
-async function sendTogether(pool: pg.Pool, reads: readonly Statement[]) {
+/** Names a read, so that each connection parses and plans it once instead of on every call. */
+function statement(text: string, values: unknown[]): pg.QueryConfig {
+  if (!names.has(text) && names.size < MAX_PREPARED && isRead(text))
+    names.set(text, `read_${names.size}`);
+  return { name: names.get(text), text, values };
+}
+
+async function sendTogether(pool: pg.Pool, reads: readonly pg.QueryConfig[]) {
   const client = await pool.connect();
-  const { stream } = client.connection;
-  stream.cork();
-  const replies = reads.map(([text, values]) => client.query(text, values));
-  stream.uncork();
+  const replies = reads.map((read) => client.query(read));
   void Promise.allSettled(replies).then(() => client.release());
   return replies;
 }
 
+interface Connection {
+  query(text: string, values: unknown[]): Promise<unknown>;
+  release(discard?: boolean): void;
+}
+
+function kyselyOver(pool: pg.Pool, connect: () => Promise<Connection>): Db {
+  const connections = { options: {}, connect, end: () => pool.end() } as PostgresPool;
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool: connections }) });
+}
+
 /**
- * Sends the reads of one turn of the event loop in one packet: under load, waking the database for
- * each costs more than the read. Each is still a statement of its own, run after it was asked for.
+ * Sends the reads of one turn of the event loop down one connection: under load, waking the database
+ * for each costs more than the read. Each is still a statement of its own, run after it was asked for.
  */
 export function pipelined(pool: pg.Pool): Db {
-  const reads = new DataLoader((batch: readonly Statement[]) => sendTogether(pool, batch), {
+  const reads = new DataLoader((batch: readonly pg.QueryConfig[]) => sendTogether(pool, batch), {
     cache: false,
     maxBatchSize: MAX_BATCH,
     batchScheduleFn: setImmediate,
   });
-  const anyConnection = {
-    query: (...statement: Statement) =>
-      isRead(statement[0]) ? reads.load(statement) : pool.query(...statement),
+  const anyConnection: Connection = {
+    query: (text, values) =>
+      isRead(text) ? reads.load(statement(text, values)) : pool.query(text, values),
     release() {},
-  } as unknown as PostgresPoolClient;
-  const shared = { options: {}, connect: async () => anyConnection, end: () => pool.end() };
-
-  const exclusive = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
-  return Object.assign(new Kysely<Tables>({ dialect: new PostgresDialect({ pool: shared }) }), {
-    connection: () => exclusive.connection(),
-    transaction: () => exclusive.transaction(),
-    startTransaction: () => exclusive.startTransaction(),
+  };
+  const exclusive = kyselyOver(pool, async () => {
+    const client = await pool.connect();
+    return {
+      query: (text, values) => client.query(statement(text, values)),
+      release: (discard) => client.release(discard),
+    };
   });
+  return Object.assign(
+    kyselyOver(pool, async () => anyConnection),
+    {
+      connection: () => exclusive.connection(),
+      transaction: () => exclusive.transaction(),
+      startTransaction: () => exclusive.startTransaction(),
+    },
+  );
 }

@@ -3,15 +3,13 @@ import { errors, SECOND } from '@puzzle-swap/domain/core';
 import { sql } from 'kysely';
 import pg from 'pg';
 import type { Database } from './database.ts';
-import { isRead, pipelined } from './pipelined.ts';
+import { pipelined } from './pipelined.ts';
 import type { Db } from './tables/index.ts';
 
 // Serialization failure, deadlock, and a duplicate key that a second look will see.
 const CONFLICTS = new Set(['40001', '40P01', '23505']);
 const MAX_ATTEMPTS = 25;
 const RETRY_LOCK = 1;
-// Each one costs memory in every connection.
-const MAX_PREPARED = 500;
 
 /*
  * Every query is written for an index. Left to its estimates, the planner now and then reads a whole
@@ -48,22 +46,6 @@ async function serializable<T>(db: Db, work: (transaction: Db) => Promise<T>): P
   }
 }
 
-const statementNames = new Map<string, string>();
-
-/** Names a read, so that each connection parses and plans it once instead of on every call. */
-function statementName(text: string): string | undefined {
-  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED && isRead(text)) {
-    statementNames.set(text, `read_${statementNames.size}`);
-  }
-  return statementNames.get(text);
-}
-
-function prepareReads(client: pg.PoolClient): void {
-  const query = client.query.bind(client);
-  client.query = ((text: string, values: unknown[], callback: () => void) =>
-    query({ name: statementName(text), text, values }, callback)) as typeof query;
-}
-
 export function openPostgres(url: string, onConnectionLost: (error: Error) => void): Database {
   const pool = new pg.Pool({
     connectionString: url,
@@ -78,7 +60,6 @@ export function openPostgres(url: string, onConnectionLost: (error: Error) => vo
   pool.on('connect', (client) => {
     client.on('error', ignore).once('error', onConnectionLost);
     client.query(PLANNER_SETTINGS).catch(ignore);
-    prepareReads(client);
   });
   const db = pipelined(pool);
   return { db, transaction: (work) => serializable(db, work) };
