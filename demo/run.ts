@@ -1,5 +1,6 @@
 import { rmSync } from 'node:fs';
-import { readConfig } from '../apps/server/src/config.ts';
+import { listeningUrl, readConfig } from '../apps/server/src/config.ts';
+import { writeMailTo } from '../scripts/mail-server.ts';
 import { CAST, PASSWORD, playStory } from './story.ts';
 
 const DATA_DIR = './data-demo';
@@ -11,12 +12,14 @@ const { startServer } = await import('../apps/server/src/app.ts');
 // Only the address comes from the environment, so the demo can never touch a real community.
 const { PORT, HOST } = process.env;
 rmSync(DATA_DIR, { recursive: true, force: true });
+const mail = await writeMailTo(MAIL_DIR);
 const server = await startServer(
   readConfig({
     PORT,
     HOST,
     DATA_DIR,
-    MAIL_DIR,
+    SMTP_URL: mail.url,
+    PUBLIC_URL: listeningUrl(readConfig({ PORT, HOST })),
     HOST_CONTACT: 'host@example.org',
     LOG_LEVEL: 'warn',
   }),
@@ -36,4 +39,5 @@ console.log(`\nThe demo is at ${server.url}/app/ and starts afresh each time.`);
 console.log(`Sign in with the password "${PASSWORD}" as:`);
 for (const { email, language } of Object.values(CAST)) console.log(`  ${email} (${language})`);
 console.log(`${CAST.camille.displayName} is the moderator. Mail is written to ${MAIL_DIR}.`);
-for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, server.close);
+for (const signal of ['SIGINT', 'SIGTERM'])
+  process.once(signal, () => server.close().then(mail.close));

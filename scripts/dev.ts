@@ -3,11 +3,13 @@ import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import { startDevProxy } from './dev-proxy.ts';
 import { expoOptions } from './expo.ts';
+import { writeMailTo } from './mail-server.ts';
 
 const DATA_DIR = '.cache/dev';
 const MAIL_DIR = `${DATA_DIR}/mail`;
 const PORT = Number(process.env.PORT ?? 3000);
 
+const { url: SMTP_URL } = await writeMailTo(MAIL_DIR);
 const children: ChildProcess[] = [];
 
 /** Ctrl+C, or the end of any part, ends them all. */
@@ -30,7 +32,7 @@ function startServer(HOST: string, port: number, PUBLIC_URL: string): void {
     process.execPath,
     ['--watch', '--watch-preserve-output', 'apps/server/src/cli.ts', 'serve'],
     {
-      env: { HOST, PORT: String(port), PUBLIC_URL, DATA_DIR, MAIL_DIR, LOG_LEVEL: 'warn' },
+      env: { HOST, PORT: String(port), PUBLIC_URL, DATA_DIR, SMTP_URL, LOG_LEVEL: 'warn' },
       // The keyboard is Expo's, and so is the screen.
       stdio: ['ignore', 'ignore', 'inherit'],
     },

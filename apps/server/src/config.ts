@@ -43,7 +43,6 @@ const settingsSchema = z.object({
     .url({ protocol: /^smtps?$/ })
     .optional()
     .describe('the smtp:// or smtps:// address of a mail server'),
-  MAIL_DIR: z.string().optional().describe('a folder to write mail to, in place of sending it'),
   MAIL_FROM: z.email().optional().describe('the e-mail address that mail comes from'),
   HOST_CONTACT: z
     .string()

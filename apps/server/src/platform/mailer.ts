@@ -1,8 +1,6 @@
 import { authErrors } from '@puzzle-swap/domain/auth';
 import { SECOND } from '@puzzle-swap/domain/core';
-import type { Config } from '../config.ts';
-import { createFileStore } from './file-store.ts';
-import { randomText } from './ids.ts';
+import { type Config, listeningUrl } from '../config.ts';
 
 const TIMEOUT = 15 * SECOND;
 
@@ -16,11 +14,11 @@ export interface Mail {
 
 export type Mailer = (mail: Mail) => Promise<void>;
 
-export const canSendMail = (config: Config) => Boolean(config.SMTP_URL ?? config.MAIL_DIR);
+export const canSendMail = (config: Config) => config.SMTP_URL !== undefined;
 
 /** Links never come from a request's Host header, which its sender chooses. */
-export function publicUrl({ PUBLIC_URL, HOST, PORT }: Config, path: string): string {
-  return new URL(path, PUBLIC_URL ?? `http://${HOST}:${PORT}`).href;
+export function publicUrl(config: Config, path: string): string {
+  return new URL(path, config.PUBLIC_URL ?? listeningUrl(config)).href;
 }
 
 function messageOf(config: Config, { to, subject, text, unsubscribeUrl }: Mail) {
@@ -40,37 +38,25 @@ function messageOf(config: Config, { to, subject, text, unsubscribeUrl }: Mail) 
   };
 }
 
-// Loaded on first use: many communities never send mail.
-const nodemailer = () => import('nodemailer');
-
-async function smtp(url: string) {
+async function smtp({ SMTP_URL: url }: Config) {
+  // Loaded on first use: many communities never send mail.
+  const { createTransport } = await import('nodemailer');
   const timeouts = { connectionTimeout: TIMEOUT, greetingTimeout: TIMEOUT, socketTimeout: TIMEOUT };
-  return (await nodemailer()).createTransport({ url, ...timeouts });
+  return createTransport({ url, ...timeouts });
 }
 
 /** Mail leaves after the reply, so this is how a member who waits for some learns that none will come. */
-export async function assertMailServerAnswers({ SMTP_URL }: Config): Promise<void> {
-  if (!SMTP_URL) return;
-  await (await smtp(SMTP_URL)).verify().catch((cause) => {
+export async function assertMailServerAnswers(config: Config): Promise<void> {
+  if (!canSendMail(config)) return;
+  await (await smtp(config)).verify().catch((cause) => {
     throw Object.assign(authErrors.mail_down(), { cause });
   });
 }
 
 /** A failure is retried once. */
 export function createMailer(config: Config): Mailer {
-  const { SMTP_URL, MAIL_DIR } = config;
   async function deliver(mail: Mail): Promise<void> {
-    const message = messageOf(config, mail);
-    if (SMTP_URL) await (await smtp(SMTP_URL)).sendMail(message);
-    else if (MAIL_DIR) {
-      const sent = await (await nodemailer())
-        .createTransport({ streamTransport: true, buffer: true })
-        .sendMail(message);
-      await createFileStore(MAIL_DIR).write(
-        `${Date.now()}-${randomText(6)}.eml`,
-        sent.message as Buffer,
-      );
-    }
+    if (canSendMail(config)) await (await smtp(config)).sendMail(messageOf(config, mail));
   }
   return (mail) => deliver(mail).catch(() => deliver(mail));
 }

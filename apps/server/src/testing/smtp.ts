@@ -1,33 +1,19 @@
-import { once } from 'node:events';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { codeIn, listenForMail } from '../../../../scripts/mail-server.ts';
 
-/** A real SMTP server on loopback, which keeps what it receives. */
+/** Keeps what it receives, after refusing `state.refusals` times. */
 export async function startMailServer() {
   const mails = [];
   const state = { refusals: 0, attempts: 0 };
-  const server = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    closeTimeout: 100,
-    async onData(stream, session, done) {
-      const mail = await simpleParser(stream);
-      state.attempts += 1;
-      if (state.refusals-- > 0) return done(new Error('Try later'));
-      mails.push({ ...mail, to: session.envelope.rcptTo.map(({ address }) => address).join() });
-      done();
-    },
+  const { url, close } = await listenForMail((mail) => {
+    state.attempts += 1;
+    if (state.refusals-- > 0) throw new Error('Try later');
+    mails.push(mail);
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
-    settings: {
-      SMTP_URL: `smtp://127.0.0.1:${server.server.address().port}`,
-      PUBLIC_URL: 'http://swap.example',
-    },
+    settings: { SMTP_URL: url, PUBLIC_URL: 'http://swap.example' },
     mails,
     state,
-    codeFor: (address) => mails.findLast(({ to }) => to === address)?.text.match(/^\d{8}$/m)?.[0],
-    close: () => new Promise((resolve) => server.close(resolve)),
+    codeFor: (address) => codeIn(mails.findLast(({ to }) => to === address) ?? {}),
+    close,
   };
 }
