@@ -1,4 +1,5 @@
 import { chatApi } from '@puzzle-swap/domain/chat';
+import { swapsApi } from '@puzzle-swap/domain/swaps';
 import { swapBetween } from '../apps/server/src/testing/community.ts';
 import { field, press, shown } from './support/steps.ts';
 import { expect, test } from './support/test.ts';
@@ -34,4 +35,29 @@ test('the composer grows, keeps what is too long, and takes the room that it nee
   await expect(shown(page, 'at ten')).toBeInViewport();
   await press(page, /Your turn/);
   await expect(page.getByRole('button', { name: 'Accept' })).toBeVisible();
+});
+
+test('a message stays unread while its thread is open in a hidden tab', async ({
+  community,
+  open,
+}) => {
+  const [camille, noe] = [await community.join('Camille'), await community.join('Noé')];
+  const { swap } = await swapBetween(camille, noe);
+  const page = await open(camille, `swaps/${swap.id}`);
+  const unread = async () => (await camille.call(swapsApi.badges)).unreadMessages;
+  const setVisibility = (value) =>
+    page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+    }, value);
+  await expect.poll(unread).toBe(0);
+
+  await setVisibility('hidden');
+  for (const body of ['Are you there?', 'Saturday, then']) {
+    await noe.call(chatApi.send, { params: swap, body: { body } });
+    await expect(shown(page, body)).toBeVisible();
+  }
+  expect(await unread()).toBe(2);
+  await setVisibility('visible');
+  await expect.poll(unread).toBe(0);
 });

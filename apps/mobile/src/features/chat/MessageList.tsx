@@ -1,11 +1,11 @@
 import { chatApi, type Message } from '@puzzle-swap/domain/chat';
 import { HOUR } from '@puzzle-swap/domain/core';
 import { swapsApi } from '@puzzle-swap/domain/swaps';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import type { Queued } from '@/platform/outbox';
 import { useApiMutation, useIsOnline } from '@/platform/queries';
+import { useIsInSight } from '@/platform/use-is-in-sight';
 import { Unloaded } from '@/ui/States';
 import { space } from '@/ui/theme';
 import { MessageBubble } from './MessageBubble';
@@ -24,10 +24,10 @@ function useMarkRead(swapId: string, seq: number | undefined): void {
   const { mutate } = useApiMutation(chatApi.markRead, {
     invalidates: [swapsApi.badges, swapsApi.list, swapsApi.get],
   });
-  const [isFocused, isOnline] = [useIsFocused(), useIsOnline()];
+  const [isInSight, isOnline] = [useIsInSight(), useIsOnline()];
   useEffect(() => {
-    if (seq && isFocused && isOnline) mutate({ params: { id: swapId }, body: { seq } });
-  }, [swapId, seq, isFocused, isOnline, mutate]);
+    if (seq && isInSight && isOnline) mutate({ params: { id: swapId }, body: { seq } });
+  }, [swapId, seq, isInSight, isOnline, mutate]);
 }
 
 interface MessageListProps {

@@ -1,8 +1,8 @@
 import { notificationsApi, TOPIC_CODES } from '@puzzle-swap/domain/notifications';
 import { swapsApi } from '@puzzle-swap/domain/swaps';
-import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useApiMutation, useApiQuery } from '@/platform/queries';
+import { useIsInSight } from '@/platform/use-is-in-sight';
 
 type Topic = 'wishes' | 'reports' | 'decisions';
 
@@ -13,9 +13,9 @@ export function useUnreadCount(topic: Topic): number {
 
 /** For the screen that shows a topic: being there is reading its news. */
 export function useReadsTopic(topic: Topic): void {
-  const [unread, isFocused] = [useUnreadCount(topic), useIsFocused()];
+  const [unread, isInSight] = [useUnreadCount(topic), useIsInSight()];
   const { mutate } = useApiMutation(notificationsApi.markRead, { invalidates: [swapsApi.badges] });
   useEffect(() => {
-    if (unread > 0 && isFocused) mutate({ body: { topic } });
-  }, [unread, isFocused, topic, mutate]);
+    if (unread > 0 && isInSight) mutate({ body: { topic } });
+  }, [unread, isInSight, topic, mutate]);
 }
