@@ -26,7 +26,6 @@ export const features: Feature[] = [
   notifications,
   auth,
   items,
-  imports,
   swaps,
   catalogue,
   chat,
@@ -35,5 +34,6 @@ export const features: Feature[] = [
   moderation,
   wishes,
   circles,
+  imports,
   account,
 ];

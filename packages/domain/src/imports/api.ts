@@ -71,7 +71,7 @@ const previewSchema = z.object({
   columns: z.array(z.object({ heading: z.string(), example: z.string() })),
   mapping: mappingSchema,
   itemCount: z.int().describe('The drafts that confirming adds'),
-  wishCount: z.int(),
+  wishCount: z.int().describe('The wishes that confirming adds'),
   alreadyCount: z.int().describe('Copies that are in the box already'),
   sample: z.array(
     itemCardSchema
@@ -81,7 +81,14 @@ const previewSchema = z.object({
   skipped: z.array(
     z.object({
       ...rowRef,
-      reason: z.enum(['no_title', 'not_owned', 'bad_quantity', 'extra_cells', 'total']),
+      reason: z.enum([
+        'no_title',
+        'not_owned',
+        'bad_quantity',
+        'extra_cells',
+        'total',
+        'too_many_wishes',
+      ]),
     }),
   ),
   unread: z

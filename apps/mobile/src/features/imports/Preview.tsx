@@ -1,5 +1,4 @@
 import { hasTitleColumn } from '@puzzle-swap/domain/imports';
-import { WISH_LIMITS } from '@puzzle-swap/domain/wishes';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { categoryOptions, kindOf } from '@/features/items/labels';
@@ -61,11 +60,6 @@ function Summary({ preview }: Pick<CorrectionProps, 'preview'>) {
         {wishCount > 0 && <Tag label={t('imports.wishes', { count: wishCount })} />}
         {alreadyCount > 0 && <Tag label={t('imports.already', { count: alreadyCount })} />}
       </Row>
-      {wishCount > WISH_LIMITS.perMember && (
-        <Text variant="small" tone="muted">
-          {t('imports.wishLimit', { limit: WISH_LIMITS.perMember })}
-        </Text>
-      )}
       {sample.length > 0 && (
         <Card>
           {sample.map((item, position) => (

@@ -30,7 +30,6 @@ export const imports = {
   items_other: '{{count, number}} new items',
   wishes_one: '{{count}} wish',
   wishes_other: '{{count, number}} wishes',
-  wishLimit: 'You can hold {{limit, number}} wishes, so the last ones will be left out.',
   already_one: '{{count}} already in your box',
   already_other: '{{count, number}} already in your box',
   andMore_one: 'and {{count}} more',
@@ -39,6 +38,7 @@ export const imports = {
   skipped_other: '{{count, number}} rows left out',
   reasons: {
     total: 'It is a total, not an item.',
+    too_many_wishes: 'There is no room for its wish: you can hold 2,000.',
     no_title: 'It has no title.',
     not_owned: 'It is marked as neither owned nor wanted.',
     bad_quantity: 'Its quantity must be a whole number, up to 99.',

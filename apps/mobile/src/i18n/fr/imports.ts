@@ -29,7 +29,6 @@ export const imports: typeof english = {
   items_other: '{{count, number}} nouveaux articles',
   wishes_one: '{{count}} envie',
   wishes_other: '{{count, number}} envies',
-  wishLimit: 'Vous pouvez avoir {{limit, number}} envies : les dernières seront laissées de côté.',
   already_one: '{{count}} déjà dans votre boîte',
   already_other: '{{count, number}} déjà dans votre boîte',
   andMore_one: 'et {{count}} autre',
@@ -38,6 +37,7 @@ export const imports: typeof english = {
   skipped_other: '{{count, number}} lignes écartées',
   reasons: {
     total: 'C’est un total, pas un article.',
+    too_many_wishes: 'Il n’y a plus de place pour cette envie : vous pouvez en avoir 2 000.',
     no_title: 'Elle n’a pas de titre.',
     not_owned: 'L’article n’est ni possédé ni recherché.',
     bad_quantity: 'La quantité doit être un nombre entier, 99 au plus.',

@@ -117,7 +117,6 @@ async function createImports(db: Kysely<unknown>): Promise<void> {
     id: TEXT,
     ownerId: USER,
     fileName: TEXT,
-    fileHash: TEXT,
     state: TEXT,
     previewJson: 'text',
     writer: 'text',

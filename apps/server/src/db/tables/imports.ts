@@ -6,7 +6,6 @@ export interface ImportTables {
     id: string;
     ownerId: string;
     fileName: string;
-    fileHash: string;
     state: Import['state'];
     /** Holds cells of columns that are not imported, so it goes with the file at confirmation. */
     previewJson: string | null;

@@ -7,7 +7,7 @@ import { thenGiveWay } from '../../platform/give-way.ts';
 import { randomText } from '../../platform/ids.ts';
 import { draftRow } from '../items/columns.ts';
 import { getUser } from '../members/queries.ts';
-import { type WantedRow, wishesImported } from './events.ts';
+import { addLooseWishes } from '../wishes/edit.ts';
 import { planAgain } from './preview.ts';
 import type { Plan, PlannedDraft } from './reading/plan.ts';
 import { getOwnImport, type ImportRow, importPath, previewOf } from './records.ts';
@@ -25,7 +25,7 @@ const WRITER_LEASE = 2 * MINUTE;
 export interface Written {
   claim: ImportRow;
   itemCount: number;
-  wanted: WantedRow[];
+  wishes: Plan['wishes'];
 }
 
 /** One writer for each member, or two copies of a file would not see each other's drafts. */
@@ -98,20 +98,20 @@ export async function writeDrafts(
   try {
     // What an attempt left when its server stopped.
     await removeUntouched(context, id, (write) => advance(write, claim, {}));
-    const { drafts, wanted } = await planAgain(context, claim);
+    const { drafts, wishes } = await planAgain(context, claim);
     for (let from = 0; from < drafts.length; from += BATCH) {
       await thenGiveWay(() => context.write((write) => writeBatch(write, claim, drafts, from)));
     }
-    return { claim, itemCount: drafts.length, wanted };
+    return { claim, itemCount: drafts.length, wishes };
   } catch (error) {
     await giveUp(context, claim);
     throw error;
   }
 }
 
-export async function finishImport(write: Write, { claim, itemCount, wanted }: Written) {
+export async function finishImport(write: Write, { claim, itemCount, wishes }: Written) {
   const closed = { state: 'done', writer: null, previewJson: null } as const;
-  await advance(write, claim, { ...closed, itemCount, wishCount: wanted.length });
-  if (wanted.length > 0) await write.emit(wishesImported, { memberId: claim.ownerId, wanted });
+  await advance(write, claim, { ...closed, itemCount, wishCount: wishes.length });
+  await addLooseWishes(write, claim.ownerId, wishes);
   write.afterCommit(({ files }) => files.remove(importPath(claim)));
 }

@@ -1,10 +1,10 @@
-import { hash } from 'node:crypto';
 import { type ImportMapping, importErrors } from '@puzzle-swap/domain/imports';
 import type { UploadedFile } from '../../http/route.ts';
 import type { Context, Write } from '../../kernel/context.ts';
 import { newId } from '../../platform/ids.ts';
 import { inWorker } from '../../platform/worker.ts';
 import { wholeBox } from '../items/box.ts';
+import { heldWishKeys } from '../wishes/edit.ts';
 import { OWNED_COLUMNS } from './reading/copies.ts';
 import type { Plan } from './reading/plan.ts';
 import { fitText } from './reading/values.ts';
@@ -12,24 +12,17 @@ import { getOwnImport, type ImportRow, importPath, previewOf } from './records.t
 
 const PREVIEWS_KEPT = 10;
 
-type ImportFile = Pick<ImportRow, 'ownerId' | 'fileName' | 'fileHash'>;
+type ImportFile = Pick<ImportRow, 'ownerId' | 'fileName'>;
 
 async function plan(
   { db }: Context,
-  { ownerId, fileName, fileHash }: ImportFile,
+  { ownerId, fileName }: ImportFile,
   content: Uint8Array,
   chosen: Partial<ImportMapping>,
 ): Promise<Plan> {
   const box = (await Array.fromAsync(wholeBox(db, ownerId, OWNED_COLUMNS))).flat();
-  const request = { fileName, content, chosen, box };
-  const planned = await inWorker('planImport', request, importErrors.import_too_large('file'));
-  const wishesTaken = await db
-    .selectFrom('imports')
-    .select('id')
-    .where((eb) => eb.and({ ownerId, fileHash, state: 'done', wishCount: planned.wanted.length }))
-    .executeTakeFirst();
-  if (!wishesTaken) return planned;
-  return { ...planned, wanted: [], preview: { ...planned.preview, wishCount: 0 } };
+  const request = { fileName, content, chosen, box, wishKeys: await heldWishKeys(db, ownerId) };
+  return inWorker('planImport', request, importErrors.import_too_large('file'));
 }
 
 /** Reads the stored file again, against the box as it is now. */
@@ -52,12 +45,7 @@ function previewColumns(preview: Plan['preview']) {
 }
 
 export async function storeFile(context: Context, ownerId: string, upload: UploadedFile) {
-  const file = {
-    id: newId('im'),
-    ownerId,
-    fileName: fitText(upload.name, { max: 100 }),
-    fileHash: hash('sha256', upload.content, 'base64url'),
-  };
+  const file = { id: newId('im'), ownerId, fileName: fitText(upload.name, { max: 100 }) };
   const { preview } = await plan(context, file, upload.content, {});
   await context.files.write(importPath(file), upload.content);
   return { ...file, ...previewColumns(preview) };

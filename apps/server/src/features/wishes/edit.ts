@@ -1,37 +1,18 @@
-import { hash } from 'node:crypto';
-import { errors, fold } from '@puzzle-swap/domain/core';
-import { setNumberSpellings, type TableFilters } from '@puzzle-swap/domain/items';
+import { errors } from '@puzzle-swap/domain/core';
 import { swapErrors } from '@puzzle-swap/domain/swaps';
-import {
-  filtersOf,
-  isSpecific,
-  WISH_LIMITS,
-  type WishInput,
-  wishErrors,
-} from '@puzzle-swap/domain/wishes';
-import type { Db, Row } from '../../db/tables/index.ts';
+import { filtersOf, WISH_LIMITS, type WishInput, wishErrors } from '@puzzle-swap/domain/wishes';
+import type { Db } from '../../db/tables/index.ts';
 import type { Write } from '../../kernel/context.ts';
 import { newId } from '../../platform/ids.ts';
-import type { WantedRow } from '../imports/events.ts';
 import { visibleTo } from '../items/visibility.ts';
 import type { User } from '../members/queries.ts';
 import { searchSoon } from './backlog.ts';
+import { looseContent, type WishContent } from './content.ts';
 import { addHits, searchForWish } from './hits.ts';
-
-type Content = Pick<Row<'wishes'>, 'key' | 'itemId' | 'filtersJson' | 'title'>;
 
 const ROWS_PER_INSERT = 500;
 
-function looseContent(filters: TableFilters, title = filters.q ?? ''): Content {
-  const key = hash(
-    'sha256',
-    fold(JSON.stringify(Object.entries(filters).sort())),
-    'base64url',
-  ).slice(0, 22);
-  return { key, itemId: null, filtersJson: JSON.stringify(filters), title };
-}
-
-async function heartContent(db: Db, memberId: string, itemId: string): Promise<Content> {
+async function heartContent(db: Db, memberId: string, itemId: string): Promise<WishContent> {
   const { title, ownerId } = await db
     .selectFrom('items')
     .select(['title', 'ownerId'])
@@ -65,23 +46,20 @@ export async function createWish(
   return wish.id;
 }
 
-/** Takes rows in their order, as long as there is room. A set's number finds it under any title. */
-export async function importWishes(
-  write: Write,
-  { memberId, wanted }: { memberId: string; wanted: WantedRow[] },
-): Promise<void> {
+export async function heldWishKeys(db: Db, userId: string): Promise<string[]> {
+  const held = await db.selectFrom('wishes').select('key').where('userId', '=', userId).execute();
+  return held.map((wish) => wish.key);
+}
+
+/** For many at once: their hits are searched for after the commit. */
+export async function addLooseWishes(write: Write, userId: string, wishes: WishContent[]) {
+  if (wishes.length === 0) return;
   const { db, now } = write;
-  const held = await db.selectFrom('wishes').select('key').where('userId', '=', memberId).execute();
-  const keys = new Set(held.map((wish) => wish.key));
-  const rows = [];
-  for (const { title, category, setNumber } of wanted) {
-    if (keys.size >= WISH_LIMITS.perMember) break;
-    const words = setNumber ? setNumberSpellings(setNumber)[0] : title;
-    const content = looseContent(filtersOf({ words, category: [category] }), title);
-    if (keys.has(content.key) || !isSpecific({ q: words })) continue;
-    keys.add(content.key);
-    rows.push({ id: newId('w'), userId: memberId, ...content, stale: 1 as const, createdAt: now });
-  }
+  const held = new Set(await heldWishKeys(db, userId));
+  const rows = wishes
+    .filter(({ key }) => !held.has(key))
+    .map((wish) => ({ id: newId('w'), userId, ...wish, stale: 1 as const, createdAt: now }));
+  if (held.size + rows.length > WISH_LIMITS.perMember) throw wishErrors.too_many_wishes();
   for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
     await db
       .insertInto('wishes')

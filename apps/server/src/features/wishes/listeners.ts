@@ -1,16 +1,13 @@
 import { on } from '../../kernel/feature.ts';
-import { wishesImported } from '../imports/events.ts';
 import { itemChanged, itemListed, itemWithdrawn } from '../items/events.ts';
 import { memberPresenceChanged, memberUnblocked } from '../members/events.ts';
 import { swapClosed } from '../swaps/events.ts';
 import { itemIdsOf } from '../swaps/queries.ts';
 import { dropHits, queueListings, queueWishesOf } from './backlog.ts';
-import { importWishes } from './edit.ts';
 
 export const wishListeners = [
   on(itemListed, (write, { item }) => queueListings(write, { id: item.id })),
   on(itemChanged, (write, { item }) => queueListings(write, { id: item.id })),
-  on(wishesImported, importWishes),
 
   on(memberPresenceChanged, async (write, { memberId }) => {
     const absent = await write.db

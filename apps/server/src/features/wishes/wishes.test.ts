@@ -152,13 +152,24 @@ test("a request learns which of the member's items the owner wants", async ({ co
 test('wanted rows of an import become wishes, up to 2,000 in all', async ({ community }) => {
   const [member, owner] = [await community.join(), await community.join()];
   await owner.addItem({ title: 'Island traders', category: 'board_game' });
-  const titles = ['Island traders', ...Array.from({ length: 2005 }, (_, index) => `Game ${index}`)];
+  for (const words of ['game 7', 'made by hand'])
+    await member.wish({ words, category: 'board_game' });
+  const games = Array.from({ length: 2000 }, (_, index) => `Game ${index}`);
   const csv = [
     'objectname,objectid,own,wishlist',
-    ...titles.map((title, index) => `${title},${index},0,1`),
+    ...['Island traders', 'ISLAND TRADERS', '***', ...games].map((title) => `${title},1,0,1`),
   ].join('\n');
-  const { id } = await member.call(importsApi.upload, { file: asFile(csv, 'collection.csv') });
-  await member.call(importsApi.confirm, { params: { id }, body: {} });
+  const preview = await member.call(importsApi.upload, { file: asFile(csv, 'collection.csv') });
+  expect(preview).toMatchObject({
+    wishCount: 1998,
+    skipped: [
+      { title: '***', reason: 'no_title' },
+      { title: 'Game 1998', reason: 'too_many_wishes' },
+      { title: 'Game 1999', reason: 'too_many_wishes' },
+    ],
+  });
+  const done = await member.call(importsApi.confirm, { params: preview, body: {} });
+  expect(done.wishCount).toBe(1998);
   await community.context.settle();
   expect(await member.wish({ words: 'island traders', category: 'board_game' })).toMatchObject({
     title: 'Island traders',

@@ -5,10 +5,16 @@ import writeXlsx from 'write-excel-file/node';
 import { planImport } from './plan.ts';
 
 const plan = (content, chosen = {}, fileName = 'list.csv') =>
-  planImport({ fileName, content: Buffer.from(content), chosen, box: [] }).then((planned) => ({
-    ...planned,
-    drafts: planned.drafts.map((json) => JSON.parse(json)),
-  }));
+  planImport({ fileName, content: Buffer.from(content), chosen, box: [], wishKeys: [] }).then(
+    (planned) => ({
+      ...planned,
+      drafts: planned.drafts.map((json) => JSON.parse(json)),
+      wishes: planned.wishes.map(({ title, filtersJson }) => ({
+        title,
+        ...JSON.parse(filtersJson),
+      })),
+    }),
+  );
 const failure = (content) => plan(content).catch(({ code, fields }) => fields?.file ?? code);
 
 const PUZZLES = [
@@ -56,7 +62,7 @@ test('one accent, however late in the file, is read right', async () => {
 });
 
 test('BoardGameGeek: only own=1 is owned, and titles are fitted', async () => {
-  const { drafts, wanted, preview } = await plan(
+  const { drafts, wishes, preview } = await plan(
     [
       'objectname,objectid,own,fortrade,wishlist,wishlistpriority,privatecomment,version_languages',
       'Go,1,1,0,0,3,paid too much,English; Spanish',
@@ -71,7 +77,7 @@ test('BoardGameGeek: only own=1 is owned, and titles are fitted', async () => {
     { title: '“Go”', gameLanguage: 'other' },
     { title: `${'Long '.repeat(16).trim()}…` },
   ]);
-  expect(wanted).toEqual([{ title: 'Ra', category: 'board_game', setNumber: null }]);
+  expect(wishes).toEqual([{ title: 'Ra', q: 'Ra', category: ['board_game'] }]);
   expect(preview.skipped).toEqual([{ row: 6, title: 'Gone', reason: 'not_owned' }]);
 });
 
@@ -97,7 +103,7 @@ test('Rebrickable: a set list is named by its numbers', async () => {
 });
 
 test('Puzzle Tracker: wishes, sales and missing pieces', async () => {
-  const { drafts, wanted } = await plan(
+  const { drafts, wishes } = await plan(
     'ID,Name,Brand,Number of elements,Status,Missing pieces,Bar code,Tags,Notes\n' +
       'a,Harbour,Dino,500,Completed,2,,,\nb,Meadow,Dino,500,Waiting list,0,,,\n' +
       'c,Lanterns,Dino,500,Wish list,,,,\nd,Cliffs,Dino,500,Sold,,,,',
@@ -106,7 +112,7 @@ test('Puzzle Tracker: wishes, sales and missing pieces', async () => {
     { title: 'Harbour', condition: 'missing_pieces', missingNote: '2' },
     { title: 'Meadow', condition: null },
   ]);
-  expect(wanted).toMatchObject([{ title: 'Lanterns', category: 'puzzle' }]);
+  expect(wishes).toMatchObject([{ title: 'Lanterns', category: ['puzzle'] }]);
 });
 
 test('what cannot be used is listed with its row', async () => {
@@ -193,7 +199,7 @@ test('the other sheets of a workbook neither refuse it nor pass for what is owne
   expect((await plan(file)).drafts).toMatchObject([{ title: 'Lake' }]);
   expect(await plan(file, { sheet: 0 })).toMatchObject({
     drafts: [],
-    wanted: [{ title: 'Dunes' }],
+    wishes: [{ title: 'Dunes' }],
   });
   await expect(plan(file, { sheet: 1 })).rejects.toMatchObject({ code: 'import_too_many_columns' });
 });

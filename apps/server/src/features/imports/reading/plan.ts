@@ -5,12 +5,13 @@ import {
   importErrors,
 } from '@puzzle-swap/domain/imports';
 import type { Draft } from '../../items/columns.ts';
-import type { WantedRow } from '../events.ts';
+import type { WishContent } from '../../wishes/content.ts';
 import { importKeyOf, type OwnedCopy, pairWithBox } from './copies.ts';
 import { readSheets } from './file.ts';
 import { findLayout } from './layout.ts';
 import { readRow } from './row.ts';
 import { fitText } from './values.ts';
+import { gatherWishes } from './wanted.ts';
 
 const SAMPLE_SIZE = 5;
 const MAX_UNREAD_LISTED = 500;
@@ -21,6 +22,7 @@ export interface PlanRequest {
   content: Uint8Array;
   chosen: Partial<ImportMapping>;
   box: OwnedCopy[];
+  wishKeys: string[];
 }
 
 export type PlannedDraft = Draft & { importKey: string };
@@ -29,16 +31,17 @@ export interface Plan {
   preview: Omit<ImportPreview, 'id'>;
   /** The JSON of each, since taking in 10,000 objects at once would stall the main thread. */
   drafts: string[];
-  wanted: WantedRow[];
+  wishes: WishContent[];
 }
 
 /** Works out what importing a file into this box would add. */
-export async function planImport({ fileName, content, chosen, box }: PlanRequest): Promise<Plan> {
+export async function planImport(request: PlanRequest): Promise<Plan> {
+  const { fileName, content, chosen, box, wishKeys } = request;
   const sheets = await readSheets(content);
   const { source, headings, rows, mapping } = findLayout(sheets, fileName, chosen);
   const isInBox = pairWithBox(box);
   const drafts: PlannedDraft[] = [];
-  const wanted: WantedRow[] = [];
+  const { wishes, wishFor } = gatherWishes(wishKeys);
   const skipped: ImportPreview['skipped'] = [];
   const unread: ImportPreview['unread'] = [];
   let copyCount = 0;
@@ -51,7 +54,8 @@ export async function planImport({ fileName, content, chosen, box }: PlanRequest
     }
     for (const { field, value } of read.unread)
       unread.push({ row, title, field, value: excerpt(value) });
-    if (read.wanted) wanted.push({ title, category: draft.category, setNumber: draft.setNumber });
+    const reason = read.wanted && wishFor(title, draft);
+    if (reason) skipped.push({ row, title, reason });
     copyCount += read.copies;
     if (copyCount > IMPORT_LIMITS.rows) throw importErrors.import_too_many_rows('file');
     const importKey = importKeyOf(draft);
@@ -71,7 +75,7 @@ export async function planImport({ fileName, content, chosen, box }: PlanRequest
     })),
     mapping,
     itemCount: drafts.length,
-    wishCount: wanted.length,
+    wishCount: wishes.length,
     alreadyCount: copyCount - drafts.length,
     sample: drafts
       .slice(0, SAMPLE_SIZE)
@@ -85,5 +89,5 @@ export async function planImport({ fileName, content, chosen, box }: PlanRequest
     skipped,
     unread: unread.slice(0, MAX_UNREAD_LISTED),
   };
-  return { preview, drafts: drafts.map((draft) => JSON.stringify(draft)), wanted };
+  return { preview, drafts: drafts.map((draft) => JSON.stringify(draft)), wishes };
 }
