@@ -102,6 +102,17 @@ test('Rebrickable: a set list is named by its numbers', async () => {
   expect(drafts).toMatchObject([{ title: 'LEGO 900-1', category: 'brick_set' }]);
 });
 
+test.for([
+  ['Title,Pieces\nHarbour,500\n-----,-----', 'Harbour'],
+  ['```csv\nTitle,Pieces\nHarbour,500\n```', 'Harbour'],
+  ['Set Number,Quantity,Includes Spares\n900-1,1,True\nUpdated 3 May 2026', 'LEGO 900-1'],
+  ['Set Number,Quantity,Includes Spares\n900-1,1,True\nEnd', 'LEGO 900-1'],
+])('a rule or a note under the table is not an item: %j', async ([content, title]) => {
+  const { drafts, preview } = await plan(content);
+  expect(drafts).toMatchObject([{ title }]);
+  expect(preview.skipped).toMatchObject([{ reason: 'no_title' }]);
+});
+
 test('Puzzle Tracker: wishes, sales and missing pieces', async () => {
   const { drafts, wishes } = await plan(
     'ID,Name,Brand,Number of elements,Status,Missing pieces,Bar code,Tags,Notes\n' +

@@ -25,6 +25,8 @@ export interface ReadRow {
 const BLANK = /^([-–—?/]*|#?n\/a|null)$/i;
 
 const TOTAL = /^(grand |sub|sous-)?(total|totals|totaux)\P{L}*$/iu;
+/** A line drawn across the sheet. */
+const RULE = /^[-–—=_*~`\s]+$/;
 
 /** One row's cells by field, noting those that cannot be read. */
 function openRow(cells: string[], fields: ImportMapping['fields']) {
@@ -71,14 +73,19 @@ function ownershipOf(row: OpenRow, fields: ImportMapping['fields'], source: Sour
   return { wanted, copies: quantity === undefined ? 1 : values.readCount(quantity) };
 }
 
+/** A note under the table can fall in the column of numbers, and names no set. */
+function titleByNumber(brand: string | null, setNumber: string | null): string {
+  if (!setNumber || !/^\S*\d\S*$/.test(setNumber)) return '';
+  return values.fitText(`${brand ?? ''} ${setNumber}`, ITEM_LIMITS.title);
+}
+
 export function readRow(cells: string[], mapping: ImportMapping, source: Source): ReadRow {
   const row = openRow(cells, mapping.fields);
   const category = row.read('category', values.readCategory) ?? mapping.category;
   const brand = row.text('brand', DETAIL_LIMITS.brand) ?? source.brand ?? null;
   const number = row.all('setNumber')[0]?.replace(/^#/, '').toUpperCase() ?? '';
   const setNumber = values.fitText(number, DETAIL_LIMITS.setNumber) || null;
-  const byNumber = setNumber && values.fitText(`${brand ?? ''} ${setNumber}`, ITEM_LIMITS.title);
-  const title = row.text('title', ITEM_LIMITS.title) ?? byNumber ?? '';
+  const title = row.text('title', ITEM_LIMITS.title) ?? titleByNumber(brand, setNumber);
 
   const draft: Draft = {
     title: values.fitTitle(title),
@@ -99,8 +106,9 @@ export function readRow(cells: string[], mapping: ImportMapping, source: Source)
   const read = { title, draft, unread: row.unread, wanted, copies: copies ?? 0 };
   // A separator inside a cell has pushed the others out of their columns.
   if (cells.length > mapping.fields.length) return { ...read, skipped: 'extra_cells' };
-  if (TOTAL.test(cells.join(' ').trim())) return { ...read, skipped: 'total' };
-  if (title === '') return { ...read, skipped: 'no_title' };
+  const line = cells.join(' ').trim();
+  if (TOTAL.test(line)) return { ...read, skipped: 'total' };
+  if (title === '' || RULE.test(line)) return { ...read, skipped: 'no_title' };
   if (copies === undefined || copies > IMPORT_LIMITS.copiesPerRow)
     return { ...read, skipped: 'bad_quantity' };
   return copies === 0 && !wanted ? { ...read, skipped: 'not_owned' } : read;
