@@ -3,10 +3,11 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { conditionOptions, gameLanguageOptions } from '@/features/items/labels';
+import { ProductFields } from '@/features/items/ProductFields';
 import { Button } from '@/ui/Button';
 import { SingleChoice } from '@/ui/Choices';
 import { ErrorText } from '@/ui/Field';
-import { Column, Row } from '@/ui/Layout';
+import { Column } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { Toggle } from '@/ui/Toggle';
@@ -104,24 +105,7 @@ export function DetailFields({ form }: Props) {
           {t('editor.detailsHint')}
         </Text>
       </Column>
-      <TextField {...form.text('brand')} label={t('imports.details.brand')} />
-      <Row gap="md" align="flex-start">
-        <Column fill>
-          <TextField
-            {...form.text('setNumber')}
-            label={t('imports.details.setNumber')}
-            autoCapitalize="characters"
-            autoCorrect={false}
-          />
-        </Column>
-        <Column fill>
-          <TextField
-            {...form.text('barcode')}
-            label={t('imports.details.barcode')}
-            inputMode="numeric"
-          />
-        </Column>
-      </Row>
+      <ProductFields form={form} />
       {form.values.category === 'board_game' && (
         <SingleChoice
           {...optional('gameLanguage')}

@@ -1,14 +1,12 @@
 import { isDraft, isEditable } from '@puzzle-swap/domain/items';
 import type { ItemInSwap } from '@puzzle-swap/domain/swaps';
 import { router } from 'expo-router';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { Refused, Waiting } from '@/features/outbox/WriteStatus';
 import { type Queued, useOutbox } from '@/platform/outbox';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { Icon } from '@/ui/Icon';
+import { CheckMark } from '@/ui/CheckMark';
 import { Column, Row } from '@/ui/Layout';
 import { Tag } from '@/ui/Tag';
 import { Tappable } from '@/ui/Tappable';
@@ -106,11 +104,7 @@ export function SelectableRow({ item, checked, onPress }: SelectableRowProps) {
           <Column fill>
             <ItemSummary item={item} />
           </Column>
-          <Icon
-            glyph={checked ? CircleCheck : Circle}
-            size={24}
-            tone={checked ? 'brand' : 'control'}
-          />
+          <CheckMark checked={checked} />
         </Row>
       </Card>
     </Tappable>

@@ -7,6 +7,7 @@ import { readWholeNumber } from '@/ui/number-input';
 import { TextField } from '@/ui/TextField';
 import { useSchemaForm } from '@/ui/use-schema-form';
 import { categoryOptions, conditionOptions, gameLanguageOptions } from './labels';
+import { ProductFields } from './ProductFields';
 
 const HANDOVERS = ['post', 'meet'] as const;
 
@@ -103,19 +104,7 @@ export function FilterFields({ form }: { form: ReturnType<typeof useFilterForm> 
           ))}
         </Row>
       </Field>
-      <TextField {...form.text('brand')} label={t('imports.details.brand')} />
-      <Row gap="md" align="flex-start">
-        <Column fill>
-          <TextField {...form.text('setNumber')} label={t('imports.details.setNumber')} />
-        </Column>
-        <Column fill>
-          <TextField
-            {...form.text('barcode')}
-            label={t('imports.details.barcode')}
-            inputMode="numeric"
-          />
-        </Column>
-      </Row>
+      <ProductFields form={form} />
       {(mayBeAGame || gameLanguage.length > 0) && (
         <MultipleChoice
           {...form.control('gameLanguage')}

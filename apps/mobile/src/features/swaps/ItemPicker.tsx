@@ -1,12 +1,10 @@
 import { type ItemCard, itemsApi } from '@puzzle-swap/domain/items';
 import { SWAP_LIMITS } from '@puzzle-swap/domain/swaps';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { useApiPages } from '@/platform/queries';
 import { Button } from '@/ui/Button';
+import { CheckMark } from '@/ui/CheckMark';
 import { Field, type FieldProps } from '@/ui/Field';
-import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/Layout';
 import { Picture } from '@/ui/Picture';
 import { Unloaded } from '@/ui/States';
@@ -56,11 +54,7 @@ export function ItemPicker({ ownerId, wanted = [], value, onChange, ...field }: 
                   </Text>
                 )}
               </Column>
-              <Icon
-                glyph={checked ? CircleCheck : Circle}
-                size={24}
-                tone={checked ? 'brand' : 'control'}
-              />
+              <CheckMark checked={checked} />
             </Row>
           </Tappable>
         );
