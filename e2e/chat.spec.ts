@@ -61,3 +61,17 @@ test('a message stays unread while its thread is open in a hidden tab', async ({
   await setVisibility('visible');
   await expect.poll(unread).toBe(0);
 });
+
+test("times are written as in the device's region", async ({ community, open }) => {
+  const oliver = await community.join('Oliver');
+  const noe = await community.join('Noé', { language: 'fr' });
+  const { swap } = await swapBetween(oliver, noe);
+  for (const [member, locale, time] of [
+    [oliver, 'en-GB', / · \d\d:\d\d$/],
+    [oliver, 'en-US', / · \d+:\d\d\s[AP]M$/],
+    [noe, 'fr-CA', / · \d+\sh\s\d\d$/],
+  ]) {
+    const page = await open(member, `swaps/${swap.id}`, { locale });
+    await expect(shown(page, time)).toBeVisible();
+  }
+});

@@ -23,6 +23,12 @@ const deviceLanguage = () =>
     .map(({ languageCode }) => languageCode)
     .find(isLanguage) ?? 'en';
 
+/** With the device's region for it, so that London and Montréal each get their own dates and times. */
+function localeOf(language: Language): string {
+  const region = getLocales().find(({ languageCode }) => languageCode === language)?.regionCode;
+  return region ? `${language}-${region}` : language;
+}
+
 if (Platform.OS === 'web') {
   i18next.on('languageChanged', (language) => {
     document.documentElement.lang = language;
@@ -30,7 +36,7 @@ if (Platform.OS === 'web') {
 }
 
 void i18next.use(initReactI18next).init({
-  lng: deviceLanguage(),
+  lng: localeOf(deviceLanguage()),
   fallbackLng: 'en',
   resources: { en: { translation: en }, fr: { translation: fr } },
   initAsync: false,
@@ -40,15 +46,15 @@ void i18next.use(initReactI18next).init({
 
 /** Remembered for the device, so that it also holds before signing in and after signing out. */
 export function setLanguage(language: Language): void {
-  void i18next.changeLanguage(language);
+  void i18next.changeLanguage(localeOf(language));
   void AsyncStorage.setItem(KEY, language);
 }
 
 export async function restoreLanguage(): Promise<void> {
   const remembered = await AsyncStorage.getItem(KEY);
-  if (isLanguage(remembered)) await i18next.changeLanguage(remembered);
+  if (isLanguage(remembered)) await i18next.changeLanguage(localeOf(remembered));
 }
 
 export function useLanguage(): Language {
-  return languageSchema.parse(useTranslation().i18n.language);
+  return languageSchema.parse(useTranslation().i18n.resolvedLanguage);
 }

@@ -21,7 +21,7 @@ export function whereIs(
   t: TFunction,
   { city, distanceBand }: Pick<ItemCard, 'city' | 'distanceBand'>,
 ): string {
-  return `${city} · ${distanceText(t, distanceBand)}`;
+  return `${city}\u00a0· ${distanceText(t, distanceBand)}`;
 }
 
 export const gameLanguageOptions = (t: TFunction) =>
