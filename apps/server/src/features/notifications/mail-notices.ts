@@ -1,6 +1,7 @@
 import { DAY, MINUTE } from '@puzzle-swap/domain/core';
 import { type Notification, screenOf, topicOf } from '@puzzle-swap/domain/notifications';
-import type { Context, Read, Write } from '../../kernel/context.ts';
+import { oneOf } from '../../db/one-of.ts';
+import type { Context, Read } from '../../kernel/context.ts';
 import { canSendMail, type Mail, publicUrl } from '../../platform/mailer.ts';
 import { getUser, type User } from '../members/queries.ts';
 import { isInApp } from './live.ts';
@@ -33,19 +34,30 @@ function compose({ config, secret }: Read, user: User, to: string, news: Notific
   };
 }
 
-/** Takes the member's unmailed news, so that no other server sends it too. One line per screen. */
-async function claimNews({ db, now }: Write, userId: string): Promise<Notification[]> {
+/**
+ * Takes the member's unmailed news, so that no other server sends it too. One line per screen.
+ * It is one statement, not a transaction, which would conflict with members' writes and slow them.
+ */
+async function claimNews({ db, clock }: Context, userId: string): Promise<Notification[]> {
+  const now = clock.now();
   const unread = await unreadOf(db, userId).selectAll().orderBy('createdAt').execute();
-  await db
+  const claims = await db
     .updateTable('notifications')
     .set({ mailedAt: now })
-    .where('userId', '=', userId)
-    .where('readAt', 'is', null)
+    .where(
+      oneOf(
+        db,
+        'id',
+        unread.map((row) => row.id),
+      ),
+    )
     .where('mailedAt', 'is', null)
+    .returning('id')
     .execute();
+  const claimed = new Set(claims.map((row) => row.id));
 
-  const told = new Set(unread.filter((row) => row.mailedAt !== null).map(screenOf));
-  const fresh = unread.filter((row) => row.mailedAt === null && row.createdAt > now - FRESH_FOR);
+  const told = new Set(unread.filter((row) => !claimed.has(row.id)).map(screenOf));
+  const fresh = unread.filter((row) => claimed.has(row.id) && row.createdAt > now - FRESH_FOR);
   const news = new Map<string, Notification>();
   for (const row of fresh) {
     const screen = screenOf(row);
@@ -57,7 +69,7 @@ async function claimNews({ db, now }: Write, userId: string): Promise<Notificati
 }
 
 async function mailNews(context: Context, userId: string): Promise<void> {
-  const news = await context.write((write) => claimNews(write, userId));
+  const news = await claimNews(context, userId);
   if (news.length === 0) return;
   const user = await getUser(context.db, userId);
   if (

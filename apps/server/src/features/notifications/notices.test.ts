@@ -36,6 +36,7 @@ test('a busy chat sends one mail, and a change of state another', async () => {
   const [owner, requester] = [await joinConfirmed('Camille'), await joinConfirmed()];
   const { swap } = await swapBetween(owner, requester);
   await newMail();
+  await Promise.all(Array.from({ length: 8 }, () => say(owner, swap)));
   for (let count = 0; count < 5; count++) await say(owner, swap);
   community.advance(20 * MINUTE);
   await community.runJobs();
