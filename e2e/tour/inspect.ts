@@ -36,6 +36,22 @@ export function findClipped() {
     .map((element) => element.ariaLabel ?? element.textContent);
 }
 
+/** The words of buttons' labels that break across lines. Cards, which hold members' text, may. */
+export function findSplitWords() {
+  const labels = [...document.querySelectorAll('button:not(:has(img)) [dir=auto]')];
+  const texts = labels.flatMap(({ childNodes }) => [...childNodes]);
+  return texts.flatMap((text) =>
+    [...(text.nodeValue ?? '').matchAll(/(?<=^|\s)\p{L}+(?=\s|$)/gu)].flatMap(
+      ({ 0: word, index }) => {
+        const range = new Range();
+        range.setStart(text, index);
+        range.setEnd(text, index + word.length);
+        return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1 ? word : [];
+      },
+    ),
+  );
+}
+
 /** The policy that the server sends would stop such a request before it could be seen. */
 export function reportBlockedRequests() {
   document.addEventListener('securitypolicyviolation', ({ blockedURI }) => {

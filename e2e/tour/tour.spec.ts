@@ -4,7 +4,7 @@ import { startCommunity } from '../../apps/server/src/testing/community.ts';
 import { startMailServer } from '../../apps/server/src/testing/smtp.ts';
 import { press } from '../support/steps.ts';
 import { test as base, expect } from '../support/test.ts';
-import { doubleText, findClipped, reportBlockedRequests } from './inspect.ts';
+import { doubleText, findClipped, findSplitWords, reportBlockedRequests } from './inspect.ts';
 import { STOPS } from './stops.ts';
 import { populate } from './world.ts';
 
@@ -94,6 +94,7 @@ for (const { name, route, of, as = 'me', steps = [], sheet } of STOPS) {
       await settle(page);
       if (SCREENSHOTS) await page.screenshot({ path: `${SCREENSHOTS}/${view}/${name}.png` });
       expect.soft(await page.evaluate(findClipped), `clipped at ${view}`).toEqual([]);
+      expect.soft(await page.evaluate(findSplitWords), `split at ${view}`).toEqual([]);
     }
     for (const { theme, ...size } of VIEWS) {
       await page.setViewportSize(size);

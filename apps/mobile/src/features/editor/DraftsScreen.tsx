@@ -40,13 +40,14 @@ function Step({ draft, position, status, onNext }: StepProps) {
   const footer = (
     <>
       <FormProblem form={form} />
-      <Row align="stretch">
+      <Row wrap align="stretch">
         <Button
           kind="soft"
           label={t('editor.skip')}
+          style={styles.button}
           onPress={form.isDirty ? () => setSkipping(true) : skip}
         />
-        <Button label={t('editor.saveAndNext')} style={styles.next} onPress={form.submit} />
+        <Button label={t('editor.saveAndNext')} style={styles.button} onPress={form.submit} />
       </Row>
     </>
   );
@@ -122,4 +123,4 @@ export function DraftsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ next: { flex: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, maxWidth: '100%' } });

@@ -30,7 +30,7 @@ function Side({ label, items, inCircle, live = true }: SideProps) {
   const { t } = useTranslation();
   return (
     <Column fill gap="xs" align="center" style={{ alignSelf: 'flex-start' }}>
-      <Text variant="small" tone="muted">
+      <Text variant="small" tone="muted" centered>
         {label}
       </Text>
       <Row wrap gap="xs" justify="center">

@@ -50,7 +50,7 @@ export const auth: typeof english = {
   currentPassword: 'Mot de passe actuel',
   newPassword: 'Nouveau mot de passe',
   passwordChanged: 'Mot de passe modifié. Vos autres appareils sont déconnectés.',
-  confirmTitle: 'Confirmez votre adresse e-mail',
+  confirmTitle: 'Confirmez votre e-mail',
   confirm: 'Confirmer',
   confirmed: 'Votre adresse est confirmée.',
   whyConfirm:
