@@ -36,9 +36,11 @@ export function findClipped() {
     .map((element) => element.ariaLabel ?? element.textContent);
 }
 
-/** The words of buttons' labels that break across lines. Cards, which hold members' text, may. */
+/** The words on buttons that break across lines. Cards with a photo, and clamped titles, may. */
 export function findSplitWords() {
-  const labels = [...document.querySelectorAll('button:not(:has(img)) [dir=auto]')];
+  const labels = [...document.querySelectorAll('button:not(:has(img)) [dir=auto]')].filter(
+    (label) => getComputedStyle(label).webkitLineClamp === 'none',
+  );
   const texts = labels.flatMap(({ childNodes }) => [...childNodes]);
   return texts.flatMap((text) =>
     [...(text.nodeValue ?? '').matchAll(/(?<=^|\s)\p{L}+(?=\s|$)/gu)].flatMap(

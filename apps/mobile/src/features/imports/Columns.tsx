@@ -55,18 +55,20 @@ export function Columns({ preview: { columns, mapping }, onCorrect }: Correction
         {shown.map(({ at, name, example, field }) => (
           <Tappable key={at} onPress={() => setOpen(at)}>
             <Row style={{ minHeight: 44 }}>
-              <Column fill gap="none">
-                <Text variant="label">{name}</Text>
-                {example ? (
-                  <Text variant="small" tone="muted" numberOfLines={1}>
-                    {example}
-                  </Text>
-                ) : null}
-              </Column>
-              <Tag
-                kind={field ? 'brand' : 'neutral'}
-                label={t(`imports.fields.${field ?? 'none'}`)}
-              />
+              <Row fill wrap gap="xs">
+                <Column gap="none" style={{ flexGrow: 1, flexBasis: 140 }}>
+                  <Text variant="label">{name}</Text>
+                  {example ? (
+                    <Text variant="small" tone="muted" numberOfLines={1}>
+                      {example}
+                    </Text>
+                  ) : null}
+                </Column>
+                <Tag
+                  kind={field ? 'brand' : 'neutral'}
+                  label={t(`imports.fields.${field ?? 'none'}`)}
+                />
+              </Row>
               <Icon glyph={ChevronRight} size={18} tone="muted" />
             </Row>
           </Tappable>
