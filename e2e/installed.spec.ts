@@ -1,3 +1,4 @@
+import { setOffline } from './support/network.ts';
 import { untilInstalled } from './support/service-worker.ts';
 import { openTab, press, shown } from './support/steps.ts';
 import { expect, test } from './support/test.ts';
@@ -16,7 +17,7 @@ test('the browser finds the web app installable', async ({ open }) => {
 test('any screen opens with no network', { tag: '@offline' }, async ({ community, open }) => {
   const page = await open(await community.join('Camille'));
   await untilInstalled(page);
-  await page.context().setOffline(true);
+  await setOffline(page, true);
   await page.goto('profile');
   await expect(page.getByRole('tab', { name: 'Profile' })).toHaveAttribute('aria-selected', 'true');
   await openTab(page, 'Box');
@@ -34,7 +35,7 @@ test('a photo is kept whatever its signature', { tag: '@offline' }, async ({ com
   await expect
     .poll(() => page.evaluate(async (url) => Boolean(await caches.match(url)), photo.url))
     .toBe(true);
-  await page.context().setOffline(true);
+  await setOffline(page, true);
   expect(await status(`${photo.url}?expires=2&signature=b`)).toBe(200);
 });
 

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { itemsApi } from '@puzzle-swap/domain/items';
 import sharp from 'sharp';
 import { jpeg } from '../apps/server/src/testing/pictures.ts';
+import { setOffline } from './support/network.ts';
 import { choosePhoto, field, openTab, press, shown } from './support/steps.ts';
 import { expect, test } from './support/test.ts';
 
@@ -132,7 +133,7 @@ test('offline, the Table shows what it had under a banner and requests are off',
   const page = await open(await community.join('Noé'));
   await press(page, /Alpine lake/);
   await expect(shown(page, 'Request swap')).toBeVisible();
-  await page.context().setOffline(true);
+  await setOffline(page, true);
   await expect(page.getByRole('button', { name: 'This needs a connection.' })).toBeDisabled();
   await press(page, 'Back');
   await expect(shown(page, 'Offline: showing what was last loaded')).toBeVisible();

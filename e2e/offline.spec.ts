@@ -5,6 +5,7 @@ import { itemsApi } from '@puzzle-swap/domain/items';
 import { membersApi } from '@puzzle-swap/domain/members';
 import { swapBetween } from '../apps/server/src/testing/community.ts';
 import { PASSWORD } from '../apps/server/src/testing/member.ts';
+import { setOffline } from './support/network.ts';
 import { untilInstalled } from './support/service-worker.ts';
 import { choosePhoto, field, onDevice, openTab, press, shown } from './support/steps.ts';
 import { expect, test } from './support/test.ts';
@@ -43,7 +44,7 @@ async function openInstalled(open, member, path = '') {
 
 async function goOffline(page, ...stored) {
   for (const text of stored) await expect.poll(() => onDevice(page)).toContain(text);
-  await page.context().setOffline(true);
+  await setOffline(page, true);
   await expect(shown(page, BANNER)).toBeVisible();
 }
 
@@ -166,7 +167,7 @@ test.describe('on a bad connection', { tag: '@offline' }, () => {
     await expect(field(page, 'Message')).toHaveValue('Not finished\nyet');
     expect(await said()).toEqual([]);
 
-    await page.context().setOffline(false);
+    await setOffline(page, false);
     await expect.poll(() => onDevice(page)).not.toContain('/outbox/');
     expect(await said()).toEqual(['One', 'Two', 'Two']);
     expect(await titlesOf(camille)).toEqual(['Day train', 'Corner bakery']);
@@ -194,7 +195,7 @@ test.describe('on a bad connection', { tag: '@offline' }, () => {
     await expect(shown(page, 'Not saved yet · 1')).toBeVisible();
     await expectPhoto(page, 'blob:');
 
-    await page.context().setOffline(false);
+    await setOffline(page, false);
     await expect(shown(page, 'Swappable · 2')).toBeVisible();
     expect(await titlesOf(camille)).toEqual(['Night train', 'Corner bakery']);
     await expect.poll(said).toEqual(['']);
@@ -244,7 +245,7 @@ test.describe('on a bad connection', { tag: '@offline' }, () => {
     await field(page, 'Description').fill('Poster included');
     await press(page, 'Save');
     for (const { id } of items) await camille.call(itemsApi.remove, { params: { id } });
-    await page.context().setOffline(false);
+    await setOffline(page, false);
     await expect(shown(page, 'could not be saved')).toBeVisible();
     await expect.poll(async () => (await onDevice(page)).match(/refusal/g)?.length).toBe(2);
 
@@ -339,7 +340,7 @@ test.describe('on a bad connection', { tag: '@offline' }, () => {
     await press(page, 'Sign out anyway');
     await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
 
-    await page.context().setOffline(false);
+    await setOffline(page, false);
     await expect.poll(() => page.context().cookies()).toEqual([]);
     expect(await photosOnDevice(page)).toBe(0);
     await signIn(page, ines);
@@ -364,7 +365,7 @@ test.describe('on a bad connection', { tag: '@offline' }, () => {
     await expect(field(page, 'Title')).toHaveCount(0);
     await page.goto('');
     community.advance(91 * DAY);
-    await page.context().setOffline(false);
+    await setOffline(page, false);
 
     await signIn(page, ines);
     await openTab(page, 'Box');
@@ -394,7 +395,7 @@ test.describe('on a bad connection', { tag: '@offline' }, () => {
     await goOffline(first);
     await say(tabs[0], 'From one');
     await say(tabs[1], 'From two');
-    await first.context().setOffline(false);
+    await setOffline(first, false);
     await expect.poll(() => onDevice(first)).not.toContain('/outbox/');
     expect((await said()).sort()).toEqual(['From one', 'From two']);
 

@@ -1,5 +1,6 @@
 import { errors, MINUTE } from '@puzzle-swap/domain/core';
 import { itemsApi } from '@puzzle-swap/domain/items';
+import { setOffline } from './support/network.ts';
 import { choosePhoto, field, onDevice, press, shown } from './support/steps.ts';
 import { expect, test } from './support/test.ts';
 
@@ -40,9 +41,9 @@ test.describe('edits that cross', { tag: '@offline' }, () => {
     const item = await camille.addItem();
     const page = await open(camille, `items/${item.id}/edit`, DIRECT);
     await field(page, 'Title').fill('Typed here');
-    await page.context().setOffline(true);
+    await setOffline(page, true);
     await editElsewhere(camille, item, { title: 'Typed there', description: 'With its poster' });
-    await page.context().setOffline(false);
+    await setOffline(page, false);
     await expect(field(page, 'Description')).toHaveValue('With its poster');
     await press(page, 'Save');
     await expect
@@ -58,7 +59,7 @@ test.describe('edits that cross', { tag: '@offline' }, () => {
     const item = await camille.addItem();
     const page = await open(camille, `items/${item.id}/edit`, DIRECT);
     await expect(field(page, 'Title')).toHaveValue(item.title);
-    await page.context().setOffline(true);
+    await setOffline(page, true);
     await press(page, 'Remove photo');
     await choosePhoto(page, 'Library');
     await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
@@ -67,7 +68,7 @@ test.describe('edits that cross', { tag: '@offline' }, () => {
     const [removed, added] = [item.photos[0], await camille.upload()];
     await editElsewhere(camille, item, { photos: [removed, added] });
 
-    await page.context().setOffline(false);
+    await setOffline(page, false);
     await expect.poll(() => onDevice(page)).not.toContain('/outbox/');
     const ids = (await stored(camille, item)).photos.map(({ publicId }) => publicId);
     expect(ids).toEqual([expect.not.stringMatching(removed.publicId), added.publicId]);

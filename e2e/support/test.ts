@@ -2,6 +2,7 @@ import { type BrowserContextOptions, test as base, expect, type Page } from '@pl
 import { REFRESH_TRANSPORT_HEADER } from '@puzzle-swap/domain/auth';
 import { type Community, startCommunity } from '../../apps/server/src/testing/community.ts';
 import { type Member, PASSWORD } from '../../apps/server/src/testing/member.ts';
+import { holdWritesOffline } from './network.ts';
 
 export { expect };
 
@@ -28,6 +29,7 @@ export const test = base.extend<Fixtures>({
     await use(async (member, path = '', device = {}) => {
       const context = await browser.newContext({ baseURL: `${community.url}/app/`, ...device });
       contexts.push(context);
+      await context.addInitScript(holdWritesOffline);
       const page = await context.newPage();
       page.on('pageerror', (error) => crashes.push(error));
       if (member) await signIn(page, member);
