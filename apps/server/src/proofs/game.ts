@@ -62,7 +62,7 @@ export async function startGame(community: Community) {
     return all.filter((row) => !everyone.some(({ kept }) => kept.id === row.id));
   }
 
-  function turnWith(dice: number[]) {
+  function turnWith(dice: number[], isRacing = false) {
     let rolled = 0;
     function pick(choices) {
       if (choices.length === 0) throw new Pass();
@@ -74,6 +74,7 @@ export async function startGame(community: Community) {
       return pick(likely.length > 0 && pick([1, 1, 1, 1, 1, 1, 1, 0]) ? likely : choices);
     }
     return {
+      isRacing,
       pick,
       prefer,
       rows,
@@ -116,8 +117,8 @@ export async function startGame(community: Community) {
     expectFreshTable,
     turnWith,
     /** Whether the move went through. Anything but a refusal or a pass is thrown. */
-    play: (move, dice: number[]): Promise<boolean> =>
-      move(turnWith(dice)).then(
+    play: (move, dice: number[], isRacing?: boolean): Promise<boolean> =>
+      move(turnWith(dice, isRacing)).then(
         () => true,
         (error) => (error instanceof Pass ? false : Boolean(unlessRefused(error))),
       ),

@@ -35,7 +35,7 @@ test('whatever members do, the community stays consistent and every swap ends', 
       const game = await startGame(community);
       for (const [number, moves] of steps.entries()) {
         const played = await Promise.allSettled(
-          moves.map(({ name, dice }) => game.play(MOVES[name][1], dice)),
+          moves.map(({ name, dice }) => game.play(MOVES[name][1], dice, moves.length > 1)),
         );
         for (const [index, { status, reason, value }] of played.entries()) {
           if (status === 'rejected') throw reason;
