@@ -56,7 +56,7 @@ export function Columns({ preview: { columns, mapping }, onCorrect }: Correction
           <Tappable key={at} onPress={() => setOpen(at)}>
             <Row style={{ minHeight: 44 }}>
               <Row fill wrap gap="xs">
-                <Column gap="none" style={{ flexGrow: 1, flexBasis: 140 }}>
+                <Column gap="none" style={{ flexGrow: 1, flexBasis: 110 }}>
                   <Text variant="label">{name}</Text>
                   {example ? (
                     <Text variant="small" tone="muted" numberOfLines={1}>
