@@ -18,6 +18,8 @@ interface ButtonProps extends TappableProps {
   busy?: boolean;
   /** A small rounded button, for headers and toolbars. */
   pill?: boolean;
+  /** In a row that wraps: shares its line, or takes one of its own when the label is long. */
+  grow?: boolean;
 }
 
 export function Button({
@@ -26,6 +28,7 @@ export function Button({
   icon,
   busy,
   pill,
+  grow,
   style,
   onPress,
   ...props
@@ -40,6 +43,7 @@ export function Button({
       style={[
         styles.button,
         pill && styles.pill,
+        grow && styles.grow,
         ground && { backgroundColor: colors[ground] },
         style,
       ]}
@@ -97,6 +101,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   pill: { minHeight: TOUCH_TARGET, borderRadius: radius.round },
+  grow: { flexGrow: 1, maxWidth: '100%' },
   round: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,

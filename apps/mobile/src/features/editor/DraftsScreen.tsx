@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { kindOf } from '@/features/items/labels';
 import { saveItem, withPendingEdits } from '@/features/items/save-item';
 import { useQueued } from '@/platform/outbox';
@@ -44,10 +43,10 @@ function Step({ draft, position, status, onNext }: StepProps) {
         <Button
           kind="soft"
           label={t('editor.skip')}
-          style={styles.button}
+          grow
           onPress={form.isDirty ? () => setSkipping(true) : skip}
         />
-        <Button label={t('editor.saveAndNext')} style={styles.button} onPress={form.submit} />
+        <Button label={t('editor.saveAndNext')} grow onPress={form.submit} />
       </Row>
     </>
   );
@@ -122,5 +121,3 @@ export function DraftsScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1, maxWidth: '100%' } });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useContactWarning } from '@/features/chat/use-contact-warning';
 import { categoryOptions } from '@/features/items/labels';
 import { Button } from '@/ui/Button';
@@ -41,7 +41,7 @@ export function ItemForm({ title, form, dirty, refusal, onSaveChoice, children }
     <Button
       kind="soft"
       label={t('editor.saveAndAdd')}
-      style={!hasLargeText && styles.button}
+      grow={!hasLargeText}
       onPress={() => save(true)}
     />
   );
@@ -50,7 +50,7 @@ export function ItemForm({ title, form, dirty, refusal, onSaveChoice, children }
       <FormProblem form={form} />
       <Row wrap>
         {!hasLargeText && addAnother}
-        <Button label={t('common.save')} style={styles.button} onPress={() => save(false)} />
+        <Button label={t('common.save')} grow onPress={() => save(false)} />
       </Row>
     </>
   );
@@ -85,5 +85,3 @@ export function ItemForm({ title, form, dirty, refusal, onSaveChoice, children }
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1, maxWidth: '100%' } });

@@ -102,14 +102,14 @@ export function PhotosField({ form }: { form: ItemFormState }) {
             kind="soft"
             icon={Camera}
             label={t('photos.camera')}
-            style={styles.source}
+            grow
             onPress={() => form.addPhotos('camera')}
           />
           <Button
             kind="soft"
             icon={Images}
             label={t('photos.library')}
-            style={styles.source}
+            grow
             onPress={() => form.addPhotos('library')}
           />
         </Row>
@@ -122,5 +122,4 @@ const styles = StyleSheet.create({
   photos: { marginBottom: 4 },
   slot: { width: SIDE },
   remove: { position: 'absolute', top: 2, right: 2 },
-  source: { flexGrow: 1 },
 });

@@ -28,13 +28,8 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps) {
     <>
       <ErrorText>{form.hasFieldErrors ? t('common.errors.invalid_input') : undefined}</ErrorText>
       <Row wrap style={styles.buttons}>
-        <Button
-          kind="soft"
-          label={t('items.clear')}
-          style={styles.button}
-          onPress={() => apply(cleared)}
-        />
-        <Button label={t('items.apply')} style={styles.button} onPress={form.submit} />
+        <Button kind="soft" label={t('items.clear')} grow onPress={() => apply(cleared)} />
+        <Button label={t('items.apply')} grow onPress={form.submit} />
       </Row>
     </>
   );
@@ -52,5 +47,4 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps) {
 
 const styles = StyleSheet.create({
   buttons: { paddingTop: space.sm },
-  button: { flexGrow: 1, maxWidth: '100%' },
 });

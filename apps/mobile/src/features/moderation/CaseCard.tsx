@@ -74,7 +74,7 @@ export function CaseCard({ report, onIntent }: { report: Case; onIntent(intent: 
             key={action}
             kind={action === 'dismiss' || isRuling(action) ? 'soft' : 'danger'}
             label={t(`moderation.actions.${action}`)}
-            style={styles.action}
+            grow
             onPress={() => onIntent({ action })}
           />
         ))}
@@ -85,5 +85,4 @@ export function CaseCard({ report, onIntent }: { report: Case; onIntent(intent: 
 
 const styles = StyleSheet.create({
   card: { marginBottom: space.md },
-  action: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -69,6 +69,7 @@ export function SwapActions({ swap }: { swap: Swap }) {
               kind={KINDS[action]}
               label={t(`swaps.actions.${action}`)}
               disabled={!isOnline || !isCurrent || act.isPending}
+              grow
               style={styles.action}
               onPress={() => press(action)}
             />
@@ -79,6 +80,7 @@ export function SwapActions({ swap }: { swap: Swap }) {
         <Button
           kind={swap.state === 'pending' ? 'primary' : 'plain'}
           label={t('wishes.seeCircle')}
+          grow
           style={styles.action}
           onPress={() => router.push(`/circles/${swap.circleId}`)}
         />
@@ -88,6 +90,7 @@ export function SwapActions({ swap }: { swap: Swap }) {
           kind="plain"
           label={t('moderation.report.swap')}
           disabled={!isOnline}
+          grow
           style={styles.action}
           onPress={() => setSheet('problem')}
         />
@@ -117,5 +120,5 @@ export function SwapActions({ swap }: { swap: Swap }) {
 }
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1, maxWidth: '100%', minHeight: TOUCH_TARGET, paddingHorizontal: space.sm },
+  action: { minHeight: TOUCH_TARGET, paddingHorizontal: space.sm },
 });
