@@ -1,4 +1,5 @@
 import { fr } from '../../apps/mobile/src/i18n/fr/index.ts';
+import { setOffline } from '../support/network.ts';
 import { field } from '../support/steps.ts';
 import { LONG_TITLE } from './world.ts';
 
@@ -23,7 +24,7 @@ const checkFirst = (page) => page.getByRole('checkbox').first().click();
 
 async function goOffline(page) {
   await page.waitForLoadState('networkidle');
-  await page.context().setOffline(true);
+  await setOffline(page, true);
 }
 
 async function chooseSpreadsheet(page) {
