@@ -8,7 +8,7 @@ import { itemsApi, receivedApi } from '@puzzle-swap/domain/items';
 import { membersApi } from '@puzzle-swap/domain/members';
 import { moderationApi } from '@puzzle-swap/domain/moderation';
 import { reviewsApi } from '@puzzle-swap/domain/reviews';
-import { isOpen, SWAP_ACTIONS, swapsApi } from '@puzzle-swap/domain/swaps';
+import { isOpen, OPEN_STATES, SWAP_ACTIONS, swapsApi } from '@puzzle-swap/domain/swaps';
 import { wishesApi } from '@puzzle-swap/domain/wishes';
 import { expect } from 'vitest';
 import { loopOf } from '../testing/community.ts';
@@ -34,6 +34,9 @@ const NEXT_STATES = {
     shipped_partial: ['shipped_partial', 'completed'],
   },
 };
+
+/** A swap only moves forward, and all its endings come last. */
+const stageOf = (state) => (isOpen(state) ? OPEN_STATES.indexOf(state) : Infinity);
 
 async function itemsFor(turn: Turn, ownerId: string, least: number) {
   const own = (await turn.rows('items')).filter((item) => item.ownerId === ownerId);
@@ -62,7 +65,7 @@ const act = (wanted: string[], likely?) => async (turn: Turn) => {
   const after = await party.act(swap, action, { version: before.version, ...terms });
   expect(before.allowedActions).toContain(action);
   const expected = NEXT_STATES[action][before.state];
-  if (turn.isRacing && !expected.includes(after.state)) {
+  if (turn.isRacing && expected.every((state) => stageOf(state) < stageOf(after.state))) {
     // The reply is read after the commit, so it may show what a rival move has done since.
     const { items } = await party.call(chatApi.messages, at(swap));
     const since = items.filter(({ kind, seq }) => kind === 'system' && seq > swap.lastSeq);
